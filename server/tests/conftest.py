@@ -1,6 +1,7 @@
 import pytest
 
 from tests.harness import build_settings, create_temporary_database, start_server
+from tests.users import sign_in
 
 
 @pytest.fixture
@@ -45,3 +46,9 @@ def provider(server):
 @pytest.fixture
 def mailer(server):
     return server.gateways.mailer
+
+
+@pytest.fixture
+def headers(server):
+    """The request headers of a signed-in user."""
+    return sign_in(server)

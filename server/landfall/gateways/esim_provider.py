@@ -2,6 +2,9 @@ from dataclasses import dataclass
 from enum import StrEnum
 from typing import Protocol
 
+from pydantic import with_config
+from pydantic.alias_generators import to_camel
+
 
 class ProviderOrderStatus(StrEnum):
     PENDING = "pending"
@@ -15,12 +18,14 @@ class CancellationStatus(StrEnum):
     REFUSED = "refused"
 
 
+@with_config(alias_generator=to_camel)
 @dataclass(frozen=True)
 class EsimProfile:
     iccid: str
     qr_payload: str
 
 
+@with_config(alias_generator=to_camel)
 @dataclass(frozen=True)
 class ProviderOrder:
     """The provider's record of one key. `profile` is set for a ready eSIM, not for a top-up."""

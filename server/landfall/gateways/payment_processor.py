@@ -2,6 +2,9 @@ from dataclasses import dataclass
 from enum import StrEnum
 from typing import Protocol
 
+from pydantic import with_config
+from pydantic.alias_generators import to_camel
+
 # The deep link to which the processor sends the cardholder after 3-D Secure.
 PAYMENT_RETURN_URL = "landfall://payment-return"
 
@@ -18,6 +21,7 @@ class RefundStatus(StrEnum):
     REFUSED = "refused"
 
 
+@with_config(alias_generator=to_camel)
 @dataclass(frozen=True)
 class Charge:
     """The processor's record of one idempotency key. Only `PENDING` can still change."""

@@ -1,0 +1,1 @@
+"""Local servers that expose the fake gateways over the contracts in docs/gateways.md."""
