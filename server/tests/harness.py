@@ -15,6 +15,7 @@ from dev.gateways import FakeGateways
 from landfall.app import create_app
 from landfall.domains import load_metadata
 from landfall.settings import Settings
+from tests.catalog_data import load_test_catalog
 
 START_TIME = datetime(2027, 3, 1, 12, tzinfo=UTC)
 
@@ -96,4 +97,6 @@ def start_server(settings):
     app = create_app(settings, gateways, clock)
     load_metadata().create_all(app.state.context.database.write_engine)
     with TestClient(app) as client:
-        yield Server(client, gateways, clock)
+        server = Server(client, gateways, clock)
+        server.write(load_test_catalog)
+        yield server

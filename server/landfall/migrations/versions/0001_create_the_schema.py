@@ -9,6 +9,29 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "catalog_revisions",
+        sa.Column("number", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("number", name=op.f("pk_catalog_revisions")),
+    )
+    op.create_table(
+        "destinations",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("country", "region", name="destinationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.JSON(), nullable=False),
+        sa.Column("country_codes", sa.JSON(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("popularity_rank", sa.Integer(), nullable=True),
+        sa.Column("aliases", sa.JSON(), nullable=False),
+        sa.Column("install_notice", sa.JSON(), nullable=True),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_destinations")),
+    )
+    op.create_table(
         "former_emails",
         sa.Column("email_hash", sa.String(), nullable=False),
         sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_former_emails")),
@@ -87,6 +110,37 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_auth_sessions_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "plans",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("destination_id", sa.String(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("package", "unlimited", name="plantype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("data_mb", sa.Integer(), nullable=True),
+        sa.Column("full_speed_mb_per_day", sa.Integer(), nullable=True),
+        sa.Column("throttled_kbps", sa.Integer(), nullable=True),
+        sa.Column("validity_days", sa.Integer(), nullable=False),
+        sa.Column("networks", sa.JSON(), nullable=False),
+        sa.Column("has_5g", sa.Boolean(), nullable=False),
+        sa.Column("allows_hotspot", sa.Boolean(), nullable=False),
+        sa.Column("apn", sa.String(), nullable=True),
+        sa.Column("price_minor", sa.Integer(), nullable=False),
+        sa.Column("top_up_compatible", sa.Boolean(), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("price_minor > 0", name=op.f("ck_plans_positive_price")),
+        sa.ForeignKeyConstraint(
+            ["destination_id"], ["destinations.id"], name=op.f("fk_plans_destination_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    with op.batch_alter_table("plans", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_plans_destination_id"), ["destination_id"], unique=False
+        )
+
+    op.create_table(
         "sign_in_codes",
         sa.Column("email_hash", sa.String(), nullable=False),
         sa.Column("code_hash", sa.String(), nullable=False),
@@ -114,6 +168,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_sign_in_codes_expires_at"))
 
     op.drop_table("sign_in_codes")
+    with op.batch_alter_table("plans", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_plans_destination_id"))
+
+    op.drop_table("plans")
     with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_auth_sessions_user_id"))
         batch_op.drop_index(batch_op.f("ix_auth_sessions_expires_at"))
@@ -138,3 +196,5 @@ def downgrade() -> None:
 
     op.drop_table("jobs")
     op.drop_table("former_emails")
+    op.drop_table("destinations")
+    op.drop_table("catalog_revisions")

@@ -1,0 +1,1 @@
+"""Destinations and plans: what the store sells."""
