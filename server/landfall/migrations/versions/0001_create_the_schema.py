@@ -110,6 +110,93 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_auth_sessions_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "esims",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("order_id", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "provisioning",
+                "ready",
+                "installed",
+                "failed",
+                name="profilestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("label", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("destination", sa.JSON(), nullable=False),
+        sa.Column("destination_time_zone", sa.String(), nullable=False),
+        sa.Column("network_time_zone", sa.String(), nullable=False),
+        sa.Column("iccid", sa.String(), nullable=True),
+        sa.Column("qr_payload", sa.String(), nullable=True),
+        sa.Column("smdp_address", sa.String(), nullable=True),
+        sa.Column("activation_code", sa.String(), nullable=True),
+        sa.Column("first_connected_at", sa.DateTime(), nullable=True),
+        sa.Column("last_synced_at", sa.DateTime(), nullable=False),
+        sa.Column("service_ends_at", sa.DateTime(), nullable=True),
+        sa.Column("refundable_until", sa.DateTime(), nullable=False),
+        sa.Column("is_locked_for_refund", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_esims_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_esims")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_esims_order_id")),
+    )
+    with op.batch_alter_table("esims", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_esims_iccid"), ["iccid"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_esims_user_id_created_at_id"),
+            ["user_id", "created_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "esim_ready",
+                "low_data",
+                "refund",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.String(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("destination", sa.JSON(), nullable=False),
+        sa.Column("esim_label", sa.String(), nullable=True),
+        sa.Column("is_top_up", sa.Boolean(), nullable=False),
+        sa.Column("remaining_mb", sa.Integer(), nullable=True),
+        sa.Column("is_daily_allowance", sa.Boolean(), nullable=False),
+        sa.Column("amount_minor", sa.Integer(), nullable=True),
+        sa.Column("currency", sa.String(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "card", "google_pay", "wallet", name="paymentmethod", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_notifications_user_id_created_at_id"),
+            ["user_id", "created_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
         "plans",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("destination_id", sa.String(), nullable=False),
@@ -162,8 +249,67 @@ def upgrade() -> None:
             batch_op.f("ix_sign_in_codes_expires_at"), ["expires_at"], unique=False
         )
 
+    op.create_table(
+        "support_requests",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("message", sa.String(), nullable=False),
+        sa.Column("order_id", sa.String(), nullable=True),
+        sa.Column("esim_id", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_requests")),
+    )
+    with op.batch_alter_table("support_requests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_support_requests_user_id_created_at"),
+            ["user_id", "created_at"],
+            unique=False,
+        )
+
+    op.create_table(
+        "esim_plans",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("esim_id", sa.String(), nullable=False),
+        sa.Column("order_id", sa.String(), nullable=False),
+        sa.Column("plan_id", sa.String(), nullable=False),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("queue_index", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("terms", sa.JSON(), nullable=False),
+        sa.Column("data_mb", sa.Integer(), nullable=True),
+        sa.Column("full_speed_mb_per_day", sa.Integer(), nullable=True),
+        sa.Column("validity_days", sa.Integer(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(), nullable=True),
+        sa.Column("ends_at", sa.DateTime(), nullable=True),
+        sa.Column("depleted_at", sa.DateTime(), nullable=True),
+        sa.Column("removed_at", sa.DateTime(), nullable=True),
+        sa.Column("used_mb", sa.Integer(), nullable=False),
+        sa.Column("measured_at", sa.DateTime(), nullable=True),
+        sa.Column("snapshots_by_date", sa.JSON(), nullable=False),
+        sa.Column("last_alert_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["esim_id"], ["esims.id"], name=op.f("fk_esim_plans_esim_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_esim_plans")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_esim_plans_order_id")),
+    )
+    with op.batch_alter_table("esim_plans", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_esim_plans_esim_id"), ["esim_id"], unique=False)
+
 
 def downgrade() -> None:
+    with op.batch_alter_table("esim_plans", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_esim_plans_esim_id"))
+
+    op.drop_table("esim_plans")
+    with op.batch_alter_table("support_requests", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_support_requests_user_id_created_at"))
+
+    op.drop_table("support_requests")
     with op.batch_alter_table("sign_in_codes", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_sign_in_codes_expires_at"))
 
@@ -172,6 +318,15 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_plans_destination_id"))
 
     op.drop_table("plans")
+    with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_notifications_user_id_created_at_id"))
+
+    op.drop_table("notifications")
+    with op.batch_alter_table("esims", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_esims_user_id_created_at_id"))
+        batch_op.drop_index(batch_op.f("ix_esims_iccid"))
+
+    op.drop_table("esims")
     with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_auth_sessions_user_id"))
         batch_op.drop_index(batch_op.f("ix_auth_sessions_expires_at"))

@@ -1,0 +1,12 @@
+"""The app's color tokens, shared by the HTML emails and the receipt PDF."""
+
+BRAND = "#274b46"
+BRAND_TINT = "#f1f7f5"
+ACTION = "#191313"
+HIGHLIGHT = "#fdd744"
+TEXT = "#1f2937"
+TEXT_MUTED = "#6b7280"
+SURFACE = "#ffffff"
+BORDER = "#e5e7eb"
+WARNING = "#7a4b00"
+WARNING_TINT = "#fef6d3"
