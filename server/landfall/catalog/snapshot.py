@@ -28,7 +28,7 @@ def load_snapshot(session: Session, currency: str) -> CatalogSnapshot:
     rows_by_destination = _load_listed_plans(session)
     destinations = []
     plan_bodies = {}
-    plans_by_country = defaultdict(list)
+    plans_by_country: defaultdict[str, list[Plan]] = defaultdict(list)
     for row in session.scalars(select(models.Destination).order_by(models.Destination.id)):
         plans = _build_plans(rows_by_destination[row.id], currency)
         # A destination with nothing on sale keeps an empty plan list, as its eSIMs still ask.
