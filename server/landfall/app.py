@@ -56,5 +56,5 @@ def create_app(settings: Settings, gateways: Gateways, clock: Clock) -> FastAPI:
     app = create_api()
     app.state.context = Context(settings, Database(settings.database_url), gateways, clock)
     app.state.worker = Worker(app.state.context, domains.load_job_handlers())
-    install_middleware(app, settings)
+    install_middleware(app)
     return app

@@ -25,6 +25,8 @@ class ErrorCode(StrEnum):
     INVALID_EMAIL = "invalid_email"
     UNKNOWN_REFERRAL_CODE = "unknown_referral_code"
     INVALID_CODE = "invalid_code"
+    CODE_EXPIRED = "code_expired"
+    EMAIL_UNAVAILABLE = "email_unavailable"
     DELETION_BLOCKED = "deletion_blocked"
 
     PLAN_UNAVAILABLE = "plan_unavailable"
@@ -48,6 +50,7 @@ _STATUS_BY_CODE = {
     ErrorCode.BODY_TOO_LARGE: 413,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
+    ErrorCode.EMAIL_UNAVAILABLE: 503,
 }
 _REFUSED_STATUS = 422
 

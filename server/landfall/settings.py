@@ -2,11 +2,13 @@
 
 from pydantic import BaseModel, Field, SecretStr
 
+DEFAULT_DATABASE_URL = "sqlite:///landfall.sqlite3"
+
 
 class Settings(BaseModel, frozen=True, extra="forbid"):
     """Everything that `create_app` can be configured with. It does not read the environment."""
 
-    database_url: str = "sqlite:///landfall.sqlite3"
+    database_url: str = DEFAULT_DATABASE_URL
     secret_key: SecretStr
     webhook_secret: SecretStr
 
@@ -17,7 +19,7 @@ class Settings(BaseModel, frozen=True, extra="forbid"):
     seller_tax_id: str
     support_email: str
 
-    sign_in_code_lifetime_seconds: int = Field(default=600, gt=0)
+    sign_in_code_lifetime_seconds: int = Field(default=600, ge=60)
     sign_in_attempts_per_code: int = Field(default=5, gt=0)
     sign_in_codes_per_hour: int = Field(default=5, gt=0)
     sign_in_failures_per_day: int = Field(default=15, gt=0)
