@@ -35,7 +35,9 @@ async def open_gateways(settings: ProductionSettings) -> AsyncIterator[Gateways]
         )
 
     async with (
-        open_client(settings.payment_processor_url, settings.payment_processor_api_key) as processor,
+        open_client(
+            settings.payment_processor_url, settings.payment_processor_api_key
+        ) as processor,
         open_client(settings.esim_provider_url, settings.esim_provider_api_key) as provider,
     ):
         yield Gateways(
