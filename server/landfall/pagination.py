@@ -5,7 +5,7 @@ from typing import Annotated, Protocol, TypeVar
 
 from fastapi import Query
 from sqlalchemy import Select, literal, tuple_
-from sqlalchemy.orm import Mapped, Session
+from sqlalchemy.orm import Session, class_mapper
 
 from landfall.models import UtcDateTime
 
@@ -17,8 +17,11 @@ Cursor = Annotated[str | None, Query(pattern=r"^[0-9]{1,17}-[A-Za-z0-9_-]{1,64}$
 
 
 class PagedRow(Protocol):
-    id: Mapped[str]
-    created_at: Mapped[datetime]
+    @property
+    def id(self) -> str: ...
+
+    @property
+    def created_at(self) -> datetime: ...
 
 
 Row = TypeVar("Row", bound=PagedRow)
@@ -31,14 +34,15 @@ def fetch_page(
 
     `model` needs an index that ends with `created_at, id`.
     """
+    columns = class_mapper(model).columns
     if cursor is not None:
         microseconds, row_id = cursor.split("-", 1)
         created_at = literal(_EPOCH + int(microseconds) * _MICROSECOND, UtcDateTime)
         statement = statement.where(
-            tuple_(model.created_at, model.id) < tuple_(created_at, literal(row_id))
+            tuple_(columns.created_at, columns.id) < tuple_(created_at, literal(row_id))
         )
-    statement = statement.order_by(model.created_at.desc(), model.id.desc()).limit(PAGE_SIZE + 1)
-    rows = list(session.scalars(statement))
+    statement = statement.order_by(columns.created_at.desc(), columns.id.desc())
+    rows = list(session.scalars(statement.limit(PAGE_SIZE + 1)))
     if len(rows) <= PAGE_SIZE:
         return rows, None
     last_row = rows[PAGE_SIZE - 1]

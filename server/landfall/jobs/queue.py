@@ -35,6 +35,11 @@ def enqueue_job(
     signal_jobs_on_commit(session)
 
 
+def cancel_job(session: Session, deduplication_key: str) -> None:
+    """Drop a job that is no longer needed. One that has already started runs to its end."""
+    session.execute(delete(Job).where(Job.deduplication_key == deduplication_key))
+
+
 def find_due_kinds(session: Session, kinds: list[str], now: datetime) -> list[str]:
     """Return the `kinds` that have a due job, with one index lookup for each."""
     if not kinds:

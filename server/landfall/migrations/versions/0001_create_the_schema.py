@@ -66,6 +66,41 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "receipt_counters",
+        sa.Column("year", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("year", name=op.f("pk_receipt_counters")),
+    )
+    op.create_table(
+        "receipts",
+        sa.Column("order_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("number", sa.String(), nullable=False),
+        sa.Column("lines", sa.JSON(), nullable=False),
+        sa.Column("tax_minor", sa.Integer(), nullable=False),
+        sa.Column("tax_rate_basis_points", sa.Integer(), nullable=False),
+        sa.Column("total_minor", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "card", "google_pay", "wallet", name="paymentmethod", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("card_brand", sa.String(), nullable=True),
+        sa.Column("card_last4", sa.String(), nullable=True),
+        sa.Column("buyer_email", sa.String(), nullable=False),
+        sa.Column("seller", sa.JSON(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(), nullable=False),
+        sa.Column("refunded_at", sa.DateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_receipts")),
+        sa.UniqueConstraint("number", name=op.f("uq_receipts_number")),
+    )
+    with op.batch_alter_table("receipts", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_receipts_issued_at"), ["issued_at"], unique=False)
+
+    op.create_table(
         "users",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
@@ -197,6 +232,129 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "orders",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("client_order_key", sa.String(), nullable=False),
+        sa.Column("plan_id", sa.String(), nullable=False),
+        sa.Column("destination", sa.JSON(), nullable=False),
+        sa.Column("plan", sa.JSON(), nullable=False),
+        sa.Column("is_top_up", sa.Boolean(), nullable=False),
+        sa.Column("esim_id", sa.String(), nullable=True),
+        sa.Column("esim_label", sa.String(), nullable=True),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "card", "google_pay", "wallet", name="paymentmethod", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "paid",
+                "provisioning",
+                "completed",
+                "failed",
+                "refunded",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "payment_declined",
+                "payment_expired",
+                "late_capture",
+                "provider_failed",
+                "provisioning_timeout",
+                "user_refund",
+                "staff_refund",
+                name="failurecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("provisioning_deadline", sa.DateTime(), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(), nullable=True),
+        sa.Column("is_cancelling", sa.Boolean(), nullable=False),
+        sa.Column("has_refund_review", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_orders_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "user_id", "client_order_key", name=op.f("uq_orders_user_id_client_order_key")
+        ),
+    )
+    with op.batch_alter_table("orders", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_orders_user_id_created_at_id"),
+            ["user_id", "created_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "card", "google_pay", "wallet", name="paymentmethod", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "captured",
+                "declined",
+                "expired",
+                "captured_late",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reference", sa.String(), nullable=True),
+        sa.Column("card_brand", sa.String(), nullable=True),
+        sa.Column("card_last4", sa.String(), nullable=True),
+        sa.Column("next_action_url", sa.String(), nullable=True),
+        sa.Column("last_attempt_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "refund_status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "refused",
+                name="paymentrefundstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("refund_minor", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "refund_minor <= amount_minor", name=op.f("ck_payments_refund_within_amount")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    with op.batch_alter_table("payments", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_payments_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
         "plans",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("destination_id", sa.String(), nullable=False),
@@ -226,6 +384,34 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_plans_destination_id"), ["destination_id"], unique=False
         )
+
+    op.create_table(
+        "referrals",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("referrer_id", sa.String(), nullable=False),
+        sa.Column("referred_user_id", sa.String(), nullable=False),
+        sa.Column("order_id", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "confirmed", "void", name="referralstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("commission_minor", sa.Integer(), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["referred_user_id"], ["users.id"], name=op.f("fk_referrals_referred_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["referrer_id"], ["users.id"], name=op.f("fk_referrals_referrer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_referrals")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_referrals_order_id")),
+        sa.UniqueConstraint("referred_user_id", name=op.f("uq_referrals_referred_user_id")),
+    )
+    with op.batch_alter_table("referrals", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_referrals_referrer_id"), ["referrer_id"], unique=False)
 
     op.create_table(
         "sign_in_codes",
@@ -271,6 +457,96 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "wallet_transactions",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "deposit",
+                "purchase",
+                "refund",
+                "commission",
+                name="transactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=False),
+        sa.Column("order_id", sa.String(), nullable=True),
+        sa.Column("destination", sa.JSON(), nullable=True),
+        sa.Column("plan", sa.JSON(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_wallet_transactions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
+        sa.UniqueConstraint("idempotency_key", name=op.f("uq_wallet_transactions_idempotency_key")),
+    )
+    with op.batch_alter_table("wallet_transactions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_wallet_transactions_user_id_created_at_id"),
+            ["user_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_wallet_transactions_user_id_kind_amount_minor"),
+            ["user_id", "kind", "amount_minor"],
+            unique=False,
+        )
+
+    op.create_table(
+        "deposits",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("client_deposit_key", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "completed",
+                "failed",
+                "refunded",
+                name="depositstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "payment_declined",
+                "payment_expired",
+                "late_capture",
+                "provider_failed",
+                "provisioning_timeout",
+                "user_refund",
+                "staff_refund",
+                name="failurecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["payments.id"], name=op.f("fk_deposits_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_deposits_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deposits")),
+        sa.UniqueConstraint(
+            "user_id", "client_deposit_key", name=op.f("uq_deposits_user_id_client_deposit_key")
+        ),
+    )
+    with op.batch_alter_table("deposits", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_deposits_user_id_created_at_id"),
+            ["user_id", "created_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
         "esim_plans",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("esim_id", sa.String(), nullable=False),
@@ -306,6 +582,15 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_esim_plans_esim_id"))
 
     op.drop_table("esim_plans")
+    with op.batch_alter_table("deposits", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_deposits_user_id_created_at_id"))
+
+    op.drop_table("deposits")
+    with op.batch_alter_table("wallet_transactions", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_wallet_transactions_user_id_kind_amount_minor"))
+        batch_op.drop_index(batch_op.f("ix_wallet_transactions_user_id_created_at_id"))
+
+    op.drop_table("wallet_transactions")
     with op.batch_alter_table("support_requests", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_support_requests_user_id_created_at"))
 
@@ -314,10 +599,22 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_sign_in_codes_expires_at"))
 
     op.drop_table("sign_in_codes")
+    with op.batch_alter_table("referrals", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_referrals_referrer_id"))
+
+    op.drop_table("referrals")
     with op.batch_alter_table("plans", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_plans_destination_id"))
 
     op.drop_table("plans")
+    with op.batch_alter_table("payments", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_payments_user_id"))
+
+    op.drop_table("payments")
+    with op.batch_alter_table("orders", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_orders_user_id_created_at_id"))
+
+    op.drop_table("orders")
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_notifications_user_id_created_at_id"))
 
@@ -341,6 +638,11 @@ def downgrade() -> None:
         )
 
     op.drop_table("users")
+    with op.batch_alter_table("receipts", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_receipts_issued_at"))
+
+    op.drop_table("receipts")
+    op.drop_table("receipt_counters")
     with op.batch_alter_table("rate_limit_windows", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_rate_limit_windows_expires_at"))
 

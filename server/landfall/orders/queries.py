@@ -1,0 +1,87 @@
+from sqlalchemy import exists, or_, select
+from sqlalchemy.orm import Session
+
+from landfall.accounts.locking import lock_user
+from landfall.errors import ApiError, ErrorCode
+from landfall.orders import schemas
+from landfall.orders.models import REFUNDABLE_STATUSES, UNDELIVERED_STATUSES, Order
+from landfall.pagination import fetch_page
+from landfall.payments.models import Payment, PaymentRefundStatus
+from landfall.payments.queries import has_pending_payments, has_pending_refunds
+from landfall.receipts.models import Receipt
+
+
+def lock_order(session: Session, order_id: str) -> Order | None:
+    """Lock the order's user and then load the order. Return None if it is unknown or erased."""
+    user_id = session.scalar(select(Order.user_id).filter_by(id=order_id))
+    if user_id is None:
+        return None
+    lock_user(session, user_id)
+    return session.get(Order, order_id)
+
+
+def require_order(order: Order | None, order_id: str) -> Order:
+    if order is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"Order {order_id} does not exist")
+    return order
+
+
+def get_owned_order(session: Session, user_id: str, order_id: str) -> Order:
+    order = session.scalar(select(Order).filter_by(id=order_id, user_id=user_id))
+    return require_order(order, order_id)
+
+
+def list_refundable_top_ups(session: Session, first_order: Order) -> list[Order]:
+    statement = (
+        select(Order)
+        .filter_by(user_id=first_order.user_id, esim_id=first_order.esim_id, is_top_up=True)
+        .where(Order.status.in_(REFUNDABLE_STATUSES))
+        .order_by(Order.created_at, Order.id)
+    )
+    return list(session.scalars(statement))
+
+
+def has_orders_in_progress(session: Session, user_id: str) -> bool:
+    """Tell whether a payment, a provisioning or a refund is unfinished, counting deposits."""
+    is_open = exists().where(
+        Order.user_id == user_id, or_(Order.status.in_(UNDELIVERED_STATUSES), Order.is_cancelling)
+    )
+    is_refund_refused = exists().where(
+        Order.user_id == user_id,
+        Payment.id == Order.id,
+        Payment.refund_status == PaymentRefundStatus.REFUSED,
+    )
+    return (
+        session.scalars(select(or_(is_open, is_refund_refused))).one()
+        or has_pending_payments(session, user_id)
+        or has_pending_refunds(session, user_id)
+    )
+
+
+def get_order(session: Session, user_id: str, order_id: str) -> schemas.Order:
+    return _serialize_orders(session, [get_owned_order(session, user_id, order_id)])[0]
+
+
+def list_orders(
+    session: Session, user_id: str, cursor: str | None, client_order_key: str | None = None
+) -> schemas.OrderList:
+    statement = select(Order).where(Order.user_id == user_id)
+    if client_order_key is not None:
+        statement = statement.where(Order.client_order_key == client_order_key)
+    orders, next_cursor = fetch_page(session, Order, statement, cursor)
+    return schemas.OrderList(items=_serialize_orders(session, orders), next_cursor=next_cursor)
+
+
+def _serialize_orders(session: Session, orders: list[Order]) -> list[schemas.Order]:
+    responses = {order.id: schemas.Order.model_validate(order) for order in orders}
+    for payment in session.scalars(select(Payment).where(Payment.id.in_(responses))):
+        response = responses[payment.id]
+        response.payment_ref = payment.reference
+        response.next_action_url = payment.next_action_url
+        response.card_brand = payment.card_brand
+        response.card_last4 = payment.card_last4
+    for order_id in session.scalars(
+        select(Receipt.order_id).where(Receipt.order_id.in_(responses))
+    ):
+        responses[order_id].has_receipt = True
+    return list(responses.values())
