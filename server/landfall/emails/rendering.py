@@ -3,7 +3,7 @@
 import io
 from dataclasses import dataclass, field
 from email.message import EmailMessage
-from email.policy import SMTP
+from email.policy import EmailPolicy
 from email.utils import make_msgid
 
 import segno
@@ -14,7 +14,7 @@ from landfall.emails.translation import Translator
 
 QR_PIXELS_PER_MODULE = 12
 
-_POLICY = SMTP.clone(cte_type="7bit", linesep="\n")
+_POLICY = EmailPolicy(cte_type="7bit")
 _environment = Environment(
     loader=PackageLoader("landfall.emails"),
     autoescape=select_autoescape(["html.jinja"]),
