@@ -5,9 +5,8 @@ import re
 EMAIL = "ali@example.com"
 
 
-def read_code(mailer):
-    """Return the code in the newest email."""
-    return re.search(r"\b\d{6}\b", mailer.emails[-1].text)[0]
+def extract_code(email):
+    return re.search(r"\b\d{6}\b", email.text)[0]
 
 
 def post_code_request(server, email=EMAIL, **fields):
@@ -16,7 +15,7 @@ def post_code_request(server, email=EMAIL, **fields):
 
 def request_code(server, email=EMAIL, **fields):
     post_code_request(server, email, **fields).raise_for_status()
-    return read_code(server.gateways.mailer)
+    return extract_code(server.gateways.mailer.emails[-1])
 
 
 def verify_code(server, code, email=EMAIL):
