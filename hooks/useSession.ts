@@ -1,0 +1,16 @@
+import { useAppSelector } from './useStore';
+import { useRuntime } from '../contexts/RuntimeContext';
+
+export function useIsSignedIn(): boolean {
+  return useAppSelector((state) => state.session.userId !== null);
+}
+
+/** Signs out on this phone at once, with or without a network, and revokes the token if it can. */
+export function useSignOut(): () => Promise<void> {
+  const { session, publicApi } = useRuntime();
+  return () => {
+    const headers = { Authorization: `Bearer ${session.getToken()}` };
+    publicApi.post('/auth/sign-out', undefined, { headers }).catch(() => undefined);
+    return session.end();
+  };
+}

@@ -1,0 +1,66 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+import type { i18n } from 'i18next';
+import type { Persistor } from 'redux-persist';
+import { toast } from 'sonner-native';
+
+import { createAuthenticatedClient, createPublicClient, type ApiClientOptions } from './api/client';
+import { startConnectivityMonitor } from './connectivityMonitor';
+import { connectOfflineCache, createQueryClient } from './queryClient';
+import { Session } from './session';
+import type { Services } from './types';
+import { createI18n } from '../locales';
+import { openStore, type AppStore } from '../store';
+import { connectivityChanged } from '../store/connectivity';
+
+/** The objects that live as long as the app runs. */
+export interface Runtime {
+  services: Services;
+  store: AppStore;
+  persistor: Persistor;
+  queryClient: QueryClient;
+  i18n: i18n;
+  session: Session;
+  api: AxiosInstance;
+  publicApi: AxiosInstance;
+  stop(): void;
+}
+
+/** Reads local state only, so that the app starts without a network. */
+export async function startRuntime(services: Services): Promise<Runtime> {
+  const { store, persistor } = await openStore();
+  const queryClient = createQueryClient();
+  const i18n = createI18n(store.getState().preferences.locale);
+  const { tokenStorage } = services;
+  const session = new Session({ store, persistor, queryClient, tokenStorage });
+  await session.restore();
+
+  const clientOptions: ApiClientOptions = {
+    baseUrl: services.apiUrl,
+    onConnectivityChange: (isOffline) => store.dispatch(connectivityChanged({ isOffline })),
+  };
+  const publicApi = createPublicClient(clientOptions);
+  const api = createAuthenticatedClient(clientOptions, {
+    getToken: () => session.getToken(),
+    getAbortSignal: () => session.getAbortSignal(),
+    onRejected: () => {
+      void session.end();
+      toast.info(i18n.t('common.sessionExpired'));
+    },
+  });
+
+  const subscriptions = [
+    connectOfflineCache(queryClient, store),
+    startConnectivityMonitor({ store, queryClient, publicApi }),
+    store.subscribe(() => {
+      const { locale } = store.getState().preferences;
+      if (locale !== i18n.language) void i18n.changeLanguage(locale);
+    }),
+  ];
+  function stop(): void {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    persistor.pause();
+  }
+
+  return { services, store, persistor, queryClient, i18n, session, api, publicApi, stop };
+}
