@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import type { Unsubscribe } from './types';
 import type { AppStore } from '../store';
-import { CACHE_PARTITIONS, queryCached } from '../store/offlineCache';
+import { CACHE_PARTITIONS, PRIVATE_PARTITIONS, queryCached } from '../store/offlineCache';
 
 const STALE_TIME_MS = 30_000;
 
@@ -39,4 +39,11 @@ export function connectOfflineCache(queryClient: QueryClient, store: AppStore): 
       }),
     );
   });
+}
+
+/** Refetches the signed-in user's data, after an event that can change any of it. */
+export async function invalidatePrivateQueries(queryClient: QueryClient): Promise<void> {
+  await Promise.all(
+    PRIVATE_PARTITIONS.map((partition) => queryClient.invalidateQueries({ queryKey: [partition] })),
+  );
 }

@@ -1,0 +1,34 @@
+import type { components } from './api';
+
+export type Schemas = components['schemas'];
+
+export type DeletionPreview = Schemas['DeletionPreview'];
+export type Deposit = Schemas['Deposit'];
+export type Destination = Schemas['Destination'];
+export type DestinationList = Schemas['DestinationList'];
+export type DestinationSummary = Schemas['DestinationSummary'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type Esim = Schemas['Esim'];
+export type EsimList = Schemas['EsimList'];
+export type EsimPlan = Schemas['EsimPlan'];
+export type Locale = Schemas['Locale'];
+export type LocalizedText = Schemas['LocalizedText'];
+export type Notification = Schemas['Notification'];
+export type NotificationList = Schemas['NotificationList'];
+export type Order = Schemas['Order'];
+export type OrderList = Schemas['OrderList'];
+export type OrderRequest = Schemas['OrderRequest'];
+export type PaymentMethod = Schemas['PaymentMethod'];
+export type Plan = Schemas['Plan'];
+export type PlanList = Schemas['PlanList'];
+export type PlanTerms = Schemas['PlanTerms'];
+export type Receipt = Schemas['Receipt'];
+export type ReferralSummary = Schemas['ReferralSummary'];
+export type StoreInfo = Schemas['StoreInfo'];
+export type TripQuote = Schemas['TripQuote'];
+export type TripQuotes = Schemas['TripQuotes'];
+export type TripSegment = Schemas['TripSegment'];
+export type User = Schemas['User'];
+export type Wallet = Schemas['Wallet'];
+export type WalletTransaction = Schemas['WalletTransaction'];
