@@ -19,6 +19,7 @@ const esmPackages = [
 module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     fakeTimers: { enableGlobally: true },
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],

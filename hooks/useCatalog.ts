@@ -1,4 +1,9 @@
-import { queryOptions, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { useRuntime } from '../contexts/RuntimeContext';

@@ -1,3 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const arrivalChecklistSlice = createSlice({ name: 'arrivalChecklist', initialState: {}, reducers: {} });
+export const arrivalChecklistSlice = createSlice({
+  name: 'arrivalChecklist',
+  initialState: {},
+  reducers: {},
+});

@@ -1,4 +1,4 @@
-import { createAction, createReducer, type Reducer } from '@reduxjs/toolkit';
+import { createAction, type Reducer } from '@reduxjs/toolkit';
 import type { QueryKey } from '@tanstack/react-query';
 
 import { signedOut } from './session';
@@ -45,12 +45,10 @@ function insertEntry(entries: readonly CacheEntry[], newEntry: CacheEntry): Cach
 
 export function createCacheReducer(partition: CachePartition): Reducer<CacheState> {
   const initialState: CacheState = { entries: [] };
-  return createReducer(initialState, (builder) => {
-    builder.addCase(queryCached, (state, { payload }) => {
-      if (payload.queryKey[0] === partition) state.entries = insertEntry(state.entries, payload);
-    });
-    builder.addCase(signedOut, (state) => {
-      if (PRIVATE_PARTITIONS.includes(partition)) state.entries = [];
-    });
-  });
+  return (state = initialState, action) => {
+    if (queryCached.match(action) && action.payload.queryKey[0] === partition) {
+      return { entries: insertEntry(state.entries, action.payload) };
+    }
+    return signedOut.match(action) && PRIVATE_PARTITIONS.includes(partition) ? initialState : state;
+  };
 }

@@ -1,3 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const pendingPaymentsSlice = createSlice({ name: 'pendingPayments', initialState: {}, reducers: {} });
+export const pendingPaymentsSlice = createSlice({
+  name: 'pendingPayments',
+  initialState: {},
+  reducers: {},
+});

@@ -6,7 +6,13 @@ import type { Locale, PlanTerms } from '../types/models';
 export const MB_PER_GB = 1000;
 
 /** British English gives day-first dates and a 24-hour clock, like the other four languages. */
-const LANGUAGE_TAGS: Record<Locale, string> = { en: 'en-GB', de: 'de', es: 'es', fr: 'fr', tr: 'tr' };
+const LANGUAGE_TAGS: Record<Locale, string> = {
+  en: 'en-GB',
+  de: 'de',
+  es: 'es',
+  fr: 'fr',
+  tr: 'tr',
+};
 
 /** An ISO 8601 string or epoch milliseconds. */
 type Timestamp = string | number;

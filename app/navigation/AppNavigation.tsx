@@ -42,7 +42,9 @@ function MainNavigation(): ReactElement {
 
 /** Onboarding has its own container, so the link that launched the app opens after it. */
 export function AppNavigation(): ReactElement {
-  const hasCompletedOnboarding = useAppSelector((state) => state.preferences.hasCompletedOnboarding);
+  const hasCompletedOnboarding = useAppSelector(
+    (state) => state.preferences.hasCompletedOnboarding,
+  );
   if (hasCompletedOnboarding) return <MainNavigation />;
   return (
     <NavigationContainer theme={theme} documentTitle={documentTitle}>

@@ -5,24 +5,24 @@ import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
 import { useIsSignedIn } from '../../hooks/useSession';
 import type { RootStackParamList } from '../../types/navigation';
-import { DestinationScreen } from '../shop/DestinationScreen';
-import { CheckoutScreen } from '../checkout/CheckoutScreen';
-import { TripPlannerScreen } from '../shop/TripPlannerScreen';
-import { CompatibilityScreen } from '../onboarding/CompatibilityScreen';
-import { InstallHelpScreen } from '../esims/InstallHelpScreen';
-import { ArrivalChecklistScreen } from '../esims/ArrivalChecklistScreen';
-import { SettingsScreen } from '../profile/SettingsScreen';
-import { SupportScreen } from '../profile/SupportScreen';
-import { OrderStatusScreen } from '../checkout/OrderStatusScreen';
-import { EsimDetailScreen } from '../esims/EsimDetailScreen';
-import { EsimInstallScreen } from '../esims/EsimInstallScreen';
-import { OrdersScreen } from '../profile/OrdersScreen';
-import { ReceiptScreen } from '../profile/ReceiptScreen';
-import { AddFundsScreen } from '../wallet/AddFundsScreen';
-import { ReferralScreen } from '../profile/ReferralScreen';
-import { DeleteAccountScreen } from '../profile/DeleteAccountScreen';
 import { SignInScreen } from '../auth/SignInScreen';
 import { VerifyCodeScreen } from '../auth/VerifyCodeScreen';
+import { CheckoutScreen } from '../checkout/CheckoutScreen';
+import { OrderStatusScreen } from '../checkout/OrderStatusScreen';
+import { ArrivalChecklistScreen } from '../esims/ArrivalChecklistScreen';
+import { EsimDetailScreen } from '../esims/EsimDetailScreen';
+import { EsimInstallScreen } from '../esims/EsimInstallScreen';
+import { InstallHelpScreen } from '../esims/InstallHelpScreen';
+import { CompatibilityScreen } from '../onboarding/CompatibilityScreen';
+import { ReferralScreen } from '../profile/ReferralScreen';
+import { DeleteAccountScreen } from '../profile/DeleteAccountScreen';
+import { OrdersScreen } from '../profile/OrdersScreen';
+import { ReceiptScreen } from '../profile/ReceiptScreen';
+import { SettingsScreen } from '../profile/SettingsScreen';
+import { SupportScreen } from '../profile/SupportScreen';
+import { DestinationScreen } from '../shop/DestinationScreen';
+import { TripPlannerScreen } from '../shop/TripPlannerScreen';
+import { AddFundsScreen } from '../wallet/AddFundsScreen';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -35,28 +35,32 @@ export function RootNavigator(): ReactElement {
   const screenOptions = useStackOptions();
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-<Stack.Screen name="Tabs" component={TabNavigator} />
-<Stack.Screen name="Destination" component={DestinationScreen} />
-<Stack.Screen name="Checkout" component={CheckoutScreen} />
-<Stack.Screen name="TripPlanner" component={TripPlannerScreen} />
-<Stack.Screen name="Compatibility" component={CompatibilityScreen} />
-<Stack.Screen name="InstallHelp" component={InstallHelpScreen} />
-<Stack.Screen name="ArrivalChecklist" component={ArrivalChecklistScreen} />
-<Stack.Screen name="Settings" component={SettingsScreen} />
-<Stack.Screen name="Support" component={SupportScreen} />
-{isSignedIn ? (<>
-<Stack.Screen name="OrderStatus" component={OrderStatusScreen} />
-<Stack.Screen name="EsimDetail" component={EsimDetailScreen} />
-<Stack.Screen name="EsimInstall" component={EsimInstallScreen} />
-<Stack.Screen name="Orders" component={OrdersScreen} />
-<Stack.Screen name="Receipt" component={ReceiptScreen} />
-<Stack.Screen name="AddFunds" component={AddFundsScreen} />
-<Stack.Screen name="Referral" component={ReferralScreen} />
-<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-</>) : (<>
-<Stack.Screen name="SignIn" component={SignInScreen} />
-<Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
-</>)}
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Destination" component={DestinationScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="TripPlanner" component={TripPlannerScreen} />
+      <Stack.Screen name="Compatibility" component={CompatibilityScreen} />
+      <Stack.Screen name="InstallHelp" component={InstallHelpScreen} />
+      <Stack.Screen name="ArrivalChecklist" component={ArrivalChecklistScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
+      {isSignedIn ? (
+        <>
+          <Stack.Screen name="OrderStatus" component={OrderStatusScreen} />
+          <Stack.Screen name="EsimDetail" component={EsimDetailScreen} />
+          <Stack.Screen name="EsimInstall" component={EsimInstallScreen} />
+          <Stack.Screen name="Orders" component={OrdersScreen} />
+          <Stack.Screen name="Receipt" component={ReceiptScreen} />
+          <Stack.Screen name="AddFunds" component={AddFundsScreen} />
+          <Stack.Screen name="Referral" component={ReferralScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

@@ -3,22 +3,22 @@ import type { ReactElement } from 'react';
 
 import { TabBar } from '../../components/navigation/TabBar';
 import type { TabParamList } from '../../types/navigation';
-import { ShopScreen } from '../shop/ShopScreen';
-import { WalletScreen } from '../wallet/WalletScreen';
 import { EsimsScreen } from '../esims/EsimsScreen';
 import { InboxScreen } from '../inbox/InboxScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
+import { ShopScreen } from '../shop/ShopScreen';
+import { WalletScreen } from '../wallet/WalletScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-<Tab.Screen name="Shop" component={ShopScreen} />
-<Tab.Screen name="Wallet" component={WalletScreen} />
-<Tab.Screen name="Esims" component={EsimsScreen} />
-<Tab.Screen name="Inbox" component={InboxScreen} />
-<Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Shop" component={ShopScreen} />
+      <Tab.Screen name="Wallet" component={WalletScreen} />
+      <Tab.Screen name="Esims" component={EsimsScreen} />
+      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

@@ -69,7 +69,9 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): R
       >
         {label}
       </Text>
-      <View className={`mt-1 h-0.5 w-9 rounded-full ${isSelected ? 'bg-brand' : 'bg-transparent'}`} />
+      <View
+        className={`mt-1 h-0.5 w-9 rounded-full ${isSelected ? 'bg-brand' : 'bg-transparent'}`}
+      />
     </Touchable>
   );
 }

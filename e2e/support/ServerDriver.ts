@@ -33,7 +33,8 @@ export class ServerDriver {
   }
 
   async getEmails(email: string) {
-    return (await this.get<{ items: Email[] }>(`/dev/emails?to=${encodeURIComponent(email)}`)).items;
+    return (await this.get<{ items: Email[] }>(`/dev/emails?to=${encodeURIComponent(email)}`))
+      .items;
   }
 
   /** Waits for a sign-in email beyond the first `knownEmailCount` emails to `email`. */

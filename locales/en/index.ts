@@ -14,4 +14,20 @@ import shop from './shop.json';
 import trips from './trips.json';
 import wallet from './wallet.json';
 
-export const en = { auth, checkout, common, compatibility, errors, esims, inbox, install, onboarding, orders, profile, referral, shop, trips, wallet };
+export const en = {
+  auth,
+  checkout,
+  common,
+  compatibility,
+  errors,
+  esims,
+  inbox,
+  install,
+  onboarding,
+  orders,
+  profile,
+  referral,
+  shop,
+  trips,
+  wallet,
+};

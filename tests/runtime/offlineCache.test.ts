@@ -60,7 +60,10 @@ test('state that takes 6 seconds to read is intact', async () => {
 test('the oldest plans are evicted when their row is full', async () => {
   const runtime = await launchRuntime();
   for (const destinationId of ['JP', 'TR', 'IT']) {
-    runtime.queryClient.setQueryData(['plans', destinationId], 'x'.repeat(MAX_PARTITION_LENGTH * 0.4));
+    runtime.queryClient.setQueryData(
+      ['plans', destinationId],
+      'x'.repeat(MAX_PARTITION_LENGTH * 0.4),
+    );
   }
 
   const restarted = await restartRuntime(runtime);

@@ -68,7 +68,14 @@ export function buildDestination(overrides: Partial<Destination> = {}): Destinat
 export function buildDestinationSummary(
   overrides: Partial<DestinationSummary> = {},
 ): DestinationSummary {
-  return { id: 'JP', kind: 'country', name: JAPAN_NAME, countryCount: 1, installNotice: null, ...overrides };
+  return {
+    id: 'JP',
+    kind: 'country',
+    name: JAPAN_NAME,
+    countryCount: 1,
+    installNotice: null,
+    ...overrides,
+  };
 }
 
 export function buildPlanTerms(overrides: Partial<PlanTerms> = {}): PlanTerms {

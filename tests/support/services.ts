@@ -28,7 +28,10 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       canOpenEsimInstaller: () => true,
       openEsimInstaller: jest.fn(async () => undefined),
     },
-    sharing: { shareText: jest.fn(async () => undefined), sharePdf: jest.fn(async () => undefined) },
+    sharing: {
+      shareText: jest.fn(async () => undefined),
+      sharePdf: jest.fn(async () => undefined),
+    },
     ...overrides,
   };
 }
