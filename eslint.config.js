@@ -37,8 +37,8 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright's fixture callback is named `use`, which this rule takes for a React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures call `use`, which is no React hook, and must destructure their argument.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['dev/**', 'tests/**', 'e2e/**', 'scripts/**', 'benchmarks/**'],
