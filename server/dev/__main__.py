@@ -7,6 +7,7 @@ import uvicorn
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from dev.app import create_dev_app
+from dev.demo_account import DEMO_EMAIL
 
 DEFAULT_DATABASE_PATH = Path(__file__).parent.parent / "dev.sqlite3"
 
@@ -23,6 +24,7 @@ def run_dev_server() -> None:
     options = DevOptions()
     logging.basicConfig(level=logging.WARNING)
     app = create_dev_app(options.database_url)
+    print(f"Demo account: {DEMO_EMAIL}")
     print(f"Mailbox and dev controls: http://127.0.0.1:{options.port}/dev", flush=True)
     # With proxy headers, a forwarded address would replace the one that the loopback check reads.
     uvicorn.run(app, host=options.host, port=options.port, access_log=False, proxy_headers=False)

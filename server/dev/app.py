@@ -11,7 +11,9 @@ from starlette.middleware.base import RequestResponseEndpoint
 from dev.clock import AdjustableClock
 from dev.controls import create_controls_router
 from dev.controls.simulation import DEFAULT_PROVIDER_DELAY_SECONDS
+from dev.demo_account import create_demo_account
 from dev.gateways import FakeGateways
+from dev.gateways.esim_provider import FakeEsimProvider
 from dev.gateways.mailer import SentEmail
 from dev.gateways.three_d_secure import create_three_d_secure_router
 from dev.sample_catalog import load_sample_catalog
@@ -41,10 +43,11 @@ def _print_sign_in_code(email: SentEmail) -> None:
         print(f"Sign-in code for {email.to}: {code[0]}", flush=True)
 
 
-async def _load_sample_data(settings: Settings) -> None:
+async def _load_sample_data(settings: Settings, provider: FakeEsimProvider) -> None:
     database = Database(settings.database_url)
     try:
         await database.write(load_sample_catalog)
+        await create_demo_account(settings, database, provider)
     finally:
         database.close()
 
@@ -54,7 +57,7 @@ def create_dev_app(database_url: str) -> FastAPI:
     settings = build_dev_settings(database_url)
     gateways = FakeGateways()
     upgrade_database(database_url)
-    asyncio.run(_load_sample_data(settings))
+    asyncio.run(_load_sample_data(settings, gateways.esim_provider))
 
     gateways.esim_provider.delay_seconds = DEFAULT_PROVIDER_DELAY_SECONDS
     gateways.payment_processor.refunds_unknown_charges = True

@@ -10,6 +10,7 @@ from landfall.accounts.locking import lock_active_user
 from landfall.contact.schemas import SupportForm
 from landfall.errors import ApiError, ErrorCode
 from landfall.esims.queries import get_owned_esim
+from landfall.orders.queries import get_owned_order
 from landfall.support.models import SupportRequest
 from landfall.support.requests import create_support_request
 
@@ -39,6 +40,8 @@ def submit_support_form(
 ) -> SupportRequest:
     lock_active_user(session, user_id)
     _check_rate_limit(session, user_id, now)
+    if form.order_id is not None:
+        get_owned_order(session, user_id, form.order_id)
     if form.esim_id is not None:
         get_owned_esim(session, user_id, form.esim_id)
     return create_support_request(

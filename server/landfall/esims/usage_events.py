@@ -1,22 +1,12 @@
 """The body of the provider's usage feed."""
 
-import logging
 from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import (
-    AfterValidator,
-    AwareDatetime,
-    Field,
-    ValidationError,
-    ValidatorFunctionWrapHandler,
-    WrapValidator,
-)
-from pydantic_core import PydanticOmit
+from pydantic import AfterValidator, AwareDatetime, Field
 
+from landfall.batches import OMIT_IF_INVALID
 from landfall.schemas import Identifier, Schema
-
-logger = logging.getLogger(__name__)
 
 MAX_USED_MB = 1_000_000_000
 MIN_EVENT_TIME = datetime(2000, 1, 1, tzinfo=UTC)
@@ -44,16 +34,7 @@ class UsageEvent(Schema):
     country_code: CountryCode | None = None
 
 
-def _omit_invalid_event(value: object, validate: ValidatorFunctionWrapHandler) -> object:
-    try:
-        return validate(value)
-    except ValidationError as error:
-        problems = [(detail["loc"], detail["type"]) for detail in error.errors()]
-        logger.warning("Skipped an invalid usage event: %s", problems)
-        raise PydanticOmit from error
-
-
 class UsageBatch(Schema):
     """An invalid event is skipped, and the rest of the batch is applied."""
 
-    events: list[Annotated[UsageEvent, WrapValidator(_omit_invalid_event)]]
+    events: list[Annotated[UsageEvent, OMIT_IF_INVALID]]

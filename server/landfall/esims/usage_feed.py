@@ -52,12 +52,12 @@ def apply_usage_events(session: Session, events: Sequence[UsageEvent], now: date
 
 
 def _lock_owners(session: Session, order_ids: Collection[str]) -> None:
-    """Lock the users in id order, so that concurrent batches cannot deadlock."""
+    """Lock the newest user first, as an order does with its buyer and the referrer."""
     owner_ids = select(Esim.user_id).join(Esim.plans).where(EsimPlan.order_id.in_(order_ids))
     session.execute(
         select(User.id)
         .where(User.id.in_(owner_ids))
-        .order_by(User.id)
+        .order_by(User.id.desc())
         .with_for_update(key_share=True)
     )
 

@@ -5,6 +5,7 @@ import threading
 from html import escape
 from pathlib import Path
 
+from reportlab.lib.colors import HexColor
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
@@ -42,13 +43,15 @@ HEADER_HEIGHT = 84
 CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
 AMOUNT_COLUMN_WIDTH = 140
 
-BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=11, leading=16, textColor=theme.TEXT)
-MUTED = ParagraphStyle("muted", BODY, textColor=theme.TEXT_MUTED)
+BODY = ParagraphStyle(
+    "body", fontName=REGULAR_FONT, fontSize=11, leading=16, textColor=HexColor(theme.TEXT)
+)
+MUTED = ParagraphStyle("muted", BODY, textColor=HexColor(theme.TEXT_MUTED))
 CAPTION = ParagraphStyle("caption", MUTED, fontSize=9)
-STRONG = ParagraphStyle("strong", BODY, fontName=SEMIBOLD_FONT, textColor=theme.ACTION)
+STRONG = ParagraphStyle("strong", BODY, fontName=SEMIBOLD_FONT, textColor=HexColor(theme.ACTION))
 TOTAL = ParagraphStyle("total", STRONG, fontSize=17, leading=22)
 TITLE = ParagraphStyle("title", STRONG, fontSize=28, leading=36)
-WARNING = ParagraphStyle("warning", STRONG, textColor=theme.WARNING)
+WARNING = ParagraphStyle("warning", STRONG, textColor=HexColor(theme.WARNING))
 TABLE_STYLE = [
     ("FONTNAME", (0, 0), (-1, -1), REGULAR_FONT),
     ("VALIGN", (0, 0), (-1, -1), "TOP"),
