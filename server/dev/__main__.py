@@ -27,7 +27,7 @@ def run_dev_server() -> None:
     print(f"Demo account: {DEMO_EMAIL}")
     print(f"Mailbox and dev controls: http://127.0.0.1:{options.port}/dev", flush=True)
     # With proxy headers, a forwarded address would replace the one that the loopback check reads.
-    uvicorn.run(app, host=options.host, port=options.port, access_log=False, proxy_headers=False)
+    uvicorn.run(app, host=options.host, port=options.port, log_level="warning", proxy_headers=False)
 
 
 if __name__ == "__main__":

@@ -34,6 +34,16 @@ class Capture(Schema):
     refunded_minor: int
 
 
+class Mailbox(Schema):
+    items: list[MailboxEntry]
+    next_cursor: None = None
+
+
+class CaptureList(Schema):
+    items: list[Capture]
+    next_cursor: None = None
+
+
 def embed_images(email: SentEmail) -> str:
     """Return the HTML of `email` with its `cid:` images as data URLs, which a browser can show."""
     images = {part["Content-ID"]: part for part in email.message.walk() if part["Content-ID"]}
@@ -72,9 +82,9 @@ def create_inspection_router(gateways: FakeGateways) -> APIRouter:
         return _templates.TemplateResponse(request, "page.html", variables)
 
     @router.get("/emails")
-    async def list_emails(to: str | None = None) -> list[MailboxEntry]:
+    async def list_emails(to: str | None = None) -> Mailbox:
         emails = mailer.find_emails(to) if to else mailer.emails
-        return [MailboxEntry.model_validate(email) for email in reversed(emails)]
+        return Mailbox(items=[MailboxEntry.model_validate(email) for email in reversed(emails)])
 
     @router.get("/emails/{index}")
     async def show_email(index: int) -> HTMLResponse:
@@ -88,8 +98,8 @@ def create_inspection_router(gateways: FakeGateways) -> APIRouter:
         raise ApiError(ErrorCode.NOT_FOUND, f"The email with index={index} has no receipt")
 
     @router.get("/charges")
-    async def list_captures() -> list[Capture]:
+    async def list_captures() -> CaptureList:
         captures = gateways.payment_processor.captures
-        return [Capture.model_validate(capture) for capture in reversed(captures)]
+        return CaptureList(items=[Capture.model_validate(item) for item in reversed(captures)])
 
     return router

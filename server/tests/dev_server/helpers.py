@@ -23,7 +23,7 @@ def advance_clock(client, seconds=0):
 def sign_in_by_email(client, email):
     client.post("/auth/code", json={"email": email}).raise_for_status()
     advance_clock(client)
-    newest_email = client.get("/dev/emails", params={"to": email}).json()[0]
+    newest_email = client.get("/dev/emails", params={"to": email}).json()["items"][0]
     code = re.search(r"\d{6}", newest_email["text"])[0]
     response = client.post("/auth/verify", json={"email": email, "code": code})
     return build_auth_headers(response.json()["token"])

@@ -72,7 +72,7 @@ def test_sign_in_code_is_printed(client, capsys):
     client.post("/auth/code", json={"email": "printed@example.com"})
     advance_clock(client)
 
-    [email] = client.get("/dev/emails", params={"to": "printed@example.com"}).json()
+    [email] = client.get("/dev/emails", params={"to": "printed@example.com"}).json()["items"]
     assert f"printed@example.com: {email['subject'][:6]}" in capsys.readouterr().out
 
 
@@ -87,13 +87,13 @@ def test_page_lists_the_esims(client, iccid):
 
 
 def test_mailbox_shows_the_qr_code(client, iccid):
-    newest_index = len(client.get("/dev/emails").json()) - 1
+    newest_index = len(client.get("/dev/emails").json()["items"]) - 1
 
     assert "data:image/png;base64," in client.get(f"/dev/emails/{newest_index}").text
 
 
 def test_mailbox_serves_the_receipt(client, iccid):
-    newest_index = len(client.get("/dev/emails").json()) - 1
+    newest_index = len(client.get("/dev/emails").json()["items"]) - 1
 
     assert client.get(f"/dev/emails/{newest_index}/receipt").content.startswith(b"%PDF")
 
@@ -103,7 +103,10 @@ def test_provider_error_refunds_the_charge(client, headers):
 
     buy_plan(client, headers)
 
-    assert client.get("/dev/charges").json()[0] == {"amountMinor": 450, "refundedMinor": 450}
+    assert client.get("/dev/charges").json()["items"][0] == {
+        "amountMinor": 450,
+        "refundedMinor": 450,
+    }
 
 
 def test_install_marks_the_esim(client, headers, iccid):

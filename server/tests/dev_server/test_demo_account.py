@@ -39,7 +39,7 @@ def test_has_a_pending_and_a_confirmed_referral(fetch_json):
 
 
 def test_leaves_the_list_of_charges_empty(fetch_json):
-    assert fetch_json("/dev/charges") == []
+    assert fetch_json("/dev/charges")["items"] == []
 
 
 def test_restart_adds_no_second_history(tmp_path):
