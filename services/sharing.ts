@@ -7,6 +7,7 @@ import type { SharingGateway } from './types';
 
 /** A4 in points. */
 const PAGE_SIZE = { width: 595, height: 842 };
+const RESERVED_CHARACTERS = /[/\\:*?"<>|#%]/g;
 
 export const systemSharing: SharingGateway = {
   async shareText(text) {
@@ -15,7 +16,7 @@ export const systemSharing: SharingGateway = {
 
   async sharePdf(html, fileName) {
     const { uri } = await Print.printToFileAsync({ html, ...PAGE_SIZE });
-    const file = new File(Paths.cache, fileName);
+    const file = new File(Paths.cache, fileName.replace(RESERVED_CHARACTERS, '-'));
     await new File(uri).move(file, { overwrite: true });
     await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
