@@ -1,6 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+export type OnboardingParamList = {
+  Welcome: undefined;
+  CheckOffer: undefined;
+  FirstCheck: undefined;
+};
+
 export type TabParamList = {
   Shop: undefined;
   Wallet: undefined;

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/ui';
+import { CompatibilityCheck } from '../../components/compatibility/CompatibilityCheck';
+import type { ScreenProps } from '../../types/navigation';
 
-export function CompatibilityScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+export function CompatibilityScreen({ navigation }: ScreenProps<'Compatibility'>): ReactElement {
+  const { t } = useTranslation();
+  return <CompatibilityCheck doneLabel={t('common.done')} onDone={navigation.goBack} />;
 }
