@@ -6,6 +6,8 @@ import hashlib
 from fastapi import Request, Response
 from pydantic import BaseModel
 
+from landfall.compression import accepts_gzip
+
 
 class EncodedBody:
     def __init__(self, body: BaseModel) -> None:
@@ -23,15 +25,7 @@ class EncodedBody:
         known_tags = request.headers.get("if-none-match", "")
         if self._entity_tag in known_tags or known_tags == "*":
             return Response(status_code=304, headers=self._headers)
-        if _accepts_gzip(request.headers.get("accept-encoding", "")):
+        if accepts_gzip(request.headers):
             headers = self._headers | {"Content-Encoding": "gzip"}
             return Response(self._gzip_content, headers=headers, media_type="application/json")
         return Response(self._content, headers=self._headers, media_type="application/json")
-
-
-def _accepts_gzip(accept_encoding: str) -> bool:
-    for coding in accept_encoding.lower().replace(" ", "").split(","):
-        name, _, quality = coding.partition(";q=")
-        if name == "gzip":
-            return quality not in ("0", "0.0", "0.00", "0.000")
-    return False

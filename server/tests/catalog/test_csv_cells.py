@@ -72,6 +72,10 @@ def test_line_break_in_a_cell_becomes_a_space():
     assert cells.normalize_cell(" South\r\nKorea\u00a0\u200b") == "South Korea"
 
 
+def test_joiner_inside_an_emoji_is_kept():
+    assert cells.normalize_cell("👩\u200d🎨") == "👩\u200d🎨"
+
+
 def test_control_character_is_refused():
     with pytest.raises(ValueError, match="control character"):
         cells.normalize_cell("Ja\x00pan")

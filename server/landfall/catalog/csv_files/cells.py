@@ -8,6 +8,8 @@ from babel.numbers import get_currency_precision, get_currency_symbol
 
 LIST_SEPARATOR = "|"
 MAX_CELL_LENGTH = 1000
+# Soft hyphen, zero-width space, direction marks and byte order mark, as pasted from web pages.
+INVISIBLE_MARK_PATTERN = re.compile("[\u00ad\u200b\u200e\u200f\ufeff]")
 # Spreadsheets write a Boolean cell in the language of their user interface.
 TRUE_WORDS = {"yes", "y", "true", "1", "wahr", "vrai", "verdadero", "doğru"}
 FALSE_WORDS = {"no", "n", "false", "0", "falsch", "faux", "falso", "yanlış", "yanliş"}
@@ -23,7 +25,7 @@ def normalize_cell(text: str) -> str:
     """Return `text` on one line, with single spaces and without invisible formatting marks."""
     if len(text) > MAX_CELL_LENGTH:
         raise ValueError(f"the cell has {len(text)} characters; the limit is {MAX_CELL_LENGTH}")
-    visible_text = "".join(char for char in text if unicodedata.category(char) != "Cf")
+    visible_text = INVISIBLE_MARK_PATTERN.sub("", text)
     line = unicodedata.normalize("NFC", " ".join(visible_text.split()))
     if any(unicodedata.category(char) == "Cc" for char in line):
         raise ValueError(f"{line!r} contains a control character")
@@ -44,7 +46,7 @@ def parse_number(text: str) -> Decimal:
         )
     match = NUMBER_PATTERN.fullmatch(text)
     if match is None or (match["point"] and match["point"] == match["group"]):
-        raise ValueError(f"{text!r} is not a positive number")
+        raise ValueError(f"{text!r} is not a positive number in plain digits, such as 1500")
     integer_digits = re.sub(r"\D", "", match["integer"])
     return Decimal(f"{integer_digits}.{match['fraction'] or 0}")
 

@@ -15,6 +15,7 @@ PLANS_FILE_NAME = "plans.csv"
 
 
 def export_catalog(session: Session, output_directory: Path, currency: str) -> None:
+    output_directory.mkdir(parents=True, exist_ok=True)
     destinations = session.scalars(select(Destination).order_by(Destination.kind, Destination.id))
     _write_rows(output_directory / DESTINATIONS_FILE_NAME, DESTINATION_COLUMNS, destinations)
     plans = session.scalars(
