@@ -3,8 +3,7 @@
 from dev.sample_catalog.networks import Coverage, merge_coverage, read_coverage_by_country
 from dev.sample_catalog.regions import REGIONS
 from landfall.catalog.records import PlanRecord
-from landfall.catalog.schemas import PlanType
-from landfall.catalog.snapshot import MB_PER_GB
+from landfall.catalog.schemas import MB_PER_GB, PlanType
 
 # (size in GB or None for unlimited, validity in days, base price in minor units)
 BASE_PLANS = [

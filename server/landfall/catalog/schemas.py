@@ -2,6 +2,8 @@ from enum import StrEnum
 
 from landfall.schemas import LocalizedText, Schema
 
+MB_PER_GB = 1000
+
 
 class DestinationKind(StrEnum):
     COUNTRY = "country"

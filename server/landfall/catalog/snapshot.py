@@ -10,9 +10,14 @@ from sqlalchemy.orm import Session
 from landfall.catalog import models
 from landfall.catalog.encoded_body import EncodedBody
 from landfall.catalog.queries import get_revision_number
-from landfall.catalog.schemas import Destination, DestinationList, Plan, PlanList, PlanTerms
-
-MB_PER_GB = 1000
+from landfall.catalog.schemas import (
+    MB_PER_GB,
+    Destination,
+    DestinationList,
+    Plan,
+    PlanList,
+    PlanTerms,
+)
 
 
 @dataclass(frozen=True)
