@@ -6,6 +6,7 @@ from landfall.models import JsonObject
 from landfall.orders import provisioning
 from landfall.orders.cancellation import cancel_esim
 from landfall.orders.checkout import ORDER_PURPOSE
+from landfall.orders.confirmation_email import send_confirmation_email
 from landfall.orders.job_kinds import OrderJob
 from landfall.orders.refunds import send_order_refund
 from landfall.payments.charges import resolve_payment
@@ -24,6 +25,10 @@ async def enforce_deadline(context: Context, payload: JsonObject) -> None:
     await context.database.write(provisioning.enforce_deadline, payload["order_id"], now)
 
 
+async def send_order_email(context: Context, payload: JsonObject) -> None:
+    await send_confirmation_email(context, payload["order_id"])
+
+
 async def refund_order(context: Context, payload: JsonObject) -> None:
     await send_order_refund(context, payload["payment_id"])
 
@@ -40,6 +45,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     OrderJob.RESOLVE_PAYMENT: resolve_order_payment,
     OrderJob.PROVISION: provision_order,
     OrderJob.ENFORCE_DEADLINE: enforce_deadline,
+    OrderJob.SEND_EMAIL: send_order_email,
     OrderJob.REFUND: refund_order,
     OrderJob.REVOKE: revoke_order,
     OrderJob.RESUME_CANCELLATION: resume_cancellation,

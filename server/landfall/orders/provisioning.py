@@ -14,6 +14,7 @@ from landfall.gateways.errors import GatewayUnavailableError
 from landfall.gateways.esim_provider import (
     CancellationStatus,
     EsimProfile,
+    EsimProvider,
     ProviderOrder,
     ProviderOrderStatus,
 )
@@ -29,8 +30,10 @@ logger = logging.getLogger(__name__)
 
 @dataclass(frozen=True)
 class _ProviderRequest:
+    order_id: str
     plan_id: str
     iccid: str | None
+    is_retry: bool
     deadline: datetime
 
 
@@ -40,9 +43,7 @@ async def provision_order(context: Context, order_id: str) -> datetime | None:
     if request is None:
         return None
     try:
-        result = await context.gateways.esim_provider.create_order(
-            order_id, plan_id=request.plan_id, iccid=request.iccid
-        )
+        result = await _send_request(context.gateways.esim_provider, request)
     except GatewayUnavailableError as error:
         logger.warning("Provisioning of order %s will be retried: %s", order_id, error)
     else:
@@ -51,6 +52,14 @@ async def provision_order(context: Context, order_id: str) -> datetime | None:
             return None
     paid_at = request.deadline - timedelta(seconds=context.settings.provisioning_timeout_seconds)
     return get_next_poll_time(paid_at, context.clock.now())
+
+
+async def _send_request(provider: EsimProvider, request: _ProviderRequest) -> ProviderOrder:
+    if request.is_retry and (result := await provider.find_order(request.order_id)):
+        return result
+    return await provider.create_order(
+        request.order_id, plan_id=request.plan_id, iccid=request.iccid
+    )
 
 
 async def revoke_order(context: Context, order_id: str) -> None:
@@ -90,9 +99,10 @@ def _start_attempt(session: Session, order_id: str, now: datetime) -> _ProviderR
     _fail_if_undeliverable(session, order, now)
     if order.status not in UNDELIVERED_STATUSES:
         return None
+    is_retry = order.status is OrderStatus.PROVISIONING
     order.status = OrderStatus.PROVISIONING
     iccid = get_esim(session, order.require_esim_id()).iccid if order.is_top_up else None
-    return _ProviderRequest(order.plan_id, iccid, order.provisioning_deadline)
+    return _ProviderRequest(order.id, order.plan_id, iccid, is_retry, order.provisioning_deadline)
 
 
 def _fail_if_undeliverable(session: Session, order: Order, now: datetime) -> None:
