@@ -39,7 +39,7 @@ def notify_if_data_is_low(session: Session, esim: Esim, plan: EsimPlan, now: dat
         alert_percent = PACKAGE_ALERT_USED_PERCENT
     elif plan.full_speed_mb_per_day is not None:
         is_alerted = plan.last_alert_date is not None and plan.last_alert_date >= today
-        used_mb, allowance_mb = compute_daily_usage(plan)[today], plan.full_speed_mb_per_day
+        used_mb, allowance_mb = compute_daily_usage(plan).get(today, 0), plan.full_speed_mb_per_day
         alert_percent = DAILY_ALLOWANCE_ALERT_USED_PERCENT
     else:
         return

@@ -1,6 +1,5 @@
 """Daily usage, the daily reset and the forecast, derived from a plan's snapshots."""
 
-from collections import Counter
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
@@ -19,9 +18,9 @@ def get_next_midnight(now: datetime, time_zone: str) -> datetime:
     return datetime.combine(tomorrow, time.min, ZoneInfo(time_zone)).astimezone(UTC)
 
 
-def compute_daily_usage(plan: EsimPlan) -> Counter[date]:
+def compute_daily_usage(plan: EsimPlan) -> dict[date, int]:
     """Return the growth of the snapshot on each day. The order of arrival does not affect it."""
-    usage_by_date: Counter[date] = Counter()
+    usage_by_date = {}
     previous_mb = 0
     for iso_date, snapshot_mb in sorted(plan.snapshots_by_date.items()):
         if snapshot_mb > previous_mb:
@@ -34,18 +33,17 @@ def compute_usage_history(esim: Esim, now: datetime) -> dict[date, int]:
     """Return the usage of all plans on the last days of service, days without usage included."""
     if esim.first_connected_at is None or esim.service_ends_at is None:
         return {}
-    usage_by_date: Counter[date] = Counter()
+    usage_by_date: dict[date, int] = {}
     for plan in esim.plans:
-        usage_by_date.update(compute_daily_usage(plan))
+        for usage_date, used_mb in compute_daily_usage(plan).items():
+            usage_by_date[usage_date] = usage_by_date.get(usage_date, 0) + used_mb
     dates = [
         get_local_date(esim.first_connected_at, esim.network_time_zone),
         get_local_date(min(now, esim.service_ends_at), esim.network_time_zone),
         *usage_by_date,
     ]
-    last_date = max(dates)
-    day_count = min((last_date - min(dates)).days + 1, HISTORY_DAY_COUNT)
-    history_dates = (last_date - timedelta(days=age) for age in reversed(range(day_count)))
-    return {history_date: usage_by_date[history_date] for history_date in history_dates}
+    ordinals = range(min(dates).toordinal(), max(dates).toordinal() + 1)[-HISTORY_DAY_COUNT:]
+    return {day: usage_by_date.get(day, 0) for day in map(date.fromordinal, ordinals)}
 
 
 def forecast_depletion(plan: EsimPlan, now: datetime) -> datetime | None:

@@ -3,15 +3,23 @@
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, func, or_, select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy import ColumnElement, bindparam, func, or_, select
+from sqlalchemy.orm import Session, joinedload, selectinload
 
+from landfall import pagination
 from landfall.errors import ApiError, ErrorCode
 from landfall.esims.models import Esim, EsimPlan
-from landfall.pagination import fetch_page
 
 _SELECT_ESIMS = select(Esim).options(selectinload(Esim.plans))
 _NEWEST_FIRST = (Esim.created_at.desc(), Esim.id.desc())
+# The app polls the list, so its statement is built once and needs one round trip.
+_SELECT_NEWEST_ESIMS = (
+    select(Esim)
+    .options(joinedload(Esim.plans, innerjoin=True))
+    .where(Esim.user_id == bindparam("user_id"))
+    .order_by(*_NEWEST_FIRST)
+    .limit(bindparam("limit"))
+)
 
 
 def _is_in_use(now: datetime) -> ColumnElement[bool]:
@@ -48,14 +56,18 @@ def count_esims_in_use(session: Session, user_id: str, now: datetime) -> int:
 def fetch_esim_page(
     session: Session, user_id: str, cursor: str | None, now: datetime
 ) -> tuple[list[Esim], str | None]:
-    """Return a page, newest first. The first page also holds every older eSIM that is in use."""
+    """Return a page, newest first. Only ended eSIMs are paged: all others are on the first page."""
+    if cursor is None:
+        parameters = {"user_id": user_id, "limit": pagination.PAGE_SIZE + 1}
+        esims = list(session.scalars(_SELECT_NEWEST_ESIMS, parameters).unique())
+        if len(esims) <= pagination.PAGE_SIZE:
+            return esims, None
+
     owned_esims = _SELECT_ESIMS.where(Esim.user_id == user_id)
+    ended_esims, next_cursor = pagination.fetch_page(
+        session, Esim, owned_esims.where(~_is_in_use(now)), cursor
+    )
     if cursor is not None:
-        return fetch_page(session, Esim, owned_esims.where(~_is_in_use(now)), cursor)
-    esims, next_cursor = fetch_page(session, Esim, owned_esims, cursor)
-    if next_cursor is not None:
-        is_older = Esim.id.not_in([esim.id for esim in esims])
-        esims += session.scalars(
-            owned_esims.where(is_older, _is_in_use(now)).order_by(*_NEWEST_FIRST)
-        )
-    return esims, next_cursor
+        return ended_esims, next_cursor
+    esims = [*session.scalars(owned_esims.where(_is_in_use(now))), *ended_esims]
+    return sorted(esims, key=lambda esim: (esim.created_at, esim.id), reverse=True), next_cursor

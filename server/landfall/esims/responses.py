@@ -2,7 +2,6 @@
 
 from datetime import datetime
 
-from landfall.catalog.schemas import DestinationSummary, PlanTerms
 from landfall.esims import consumption, schemas, timeline
 from landfall.esims.models import Esim, EsimPlan
 from landfall.esims.schemas import EsimPlanState, EsimState
@@ -21,7 +20,7 @@ def _build_plan_response(plan: EsimPlan, state: EsimPlanState) -> schemas.EsimPl
         starts_at=None if is_queued else plan.starts_at,
         ends_at=None if is_queued else plan.ends_at,
         state=state,
-        terms=PlanTerms.model_validate(plan.terms),
+        terms=plan.terms,
     )
 
 
@@ -34,7 +33,7 @@ def build_esim_response(esim: Esim, now: datetime) -> schemas.Esim:
     is_refundable = timeline.can_refund(esim, now)
 
     today = consumption.get_local_date(now, esim.network_time_zone)
-    used_today_mb = consumption.compute_daily_usage(current_plan)[today]
+    used_today_mb = consumption.compute_daily_usage(current_plan).get(today, 0)
     daily_allowance_mb = current_plan.full_speed_mb_per_day if is_active else None
 
     return schemas.Esim(
@@ -44,7 +43,7 @@ def build_esim_response(esim: Esim, now: datetime) -> schemas.Esim:
         label=esim.label,
         state=state,
         created_at=esim.created_at,
-        destination=DestinationSummary.model_validate(esim.destination),
+        destination=esim.destination,
         iccid=esim.iccid,
         smdp_address=esim.smdp_address,
         activation_code=esim.activation_code,
@@ -65,7 +64,7 @@ def build_esim_response(esim: Esim, now: datetime) -> schemas.Esim:
             else None
         ),
         daily_usage=[
-            schemas.DailyUsage(date=usage_date, used_mb=used_mb)
+            {"date": usage_date, "usedMB": used_mb}
             for usage_date, used_mb in consumption.compute_usage_history(esim, now).items()
         ],
         forecast_depletion_at=(
