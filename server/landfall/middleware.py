@@ -2,8 +2,9 @@
 
 from fastapi import FastAPI, HTTPException
 from starlette.datastructures import Headers, MutableHeaders
-from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from landfall.compression import CompressionMiddleware
 
 MAX_BODY_BYTES = 64 * 1024
 MAX_BODY_BYTES_BY_PATH = {"/webhooks/usage": 1024 * 1024}
@@ -58,4 +59,4 @@ def install_middleware(app: FastAPI) -> None:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     # The fastest level suffices for JSON, and travellers' links are often throttled.
-    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
+    app.add_middleware(CompressionMiddleware, minimum_size=1024, compresslevel=1)

@@ -20,7 +20,8 @@ from tests.auth.steps import sign_in_by_code
 from tests.catalog_data import load_test_catalog
 from tests.users import build_auth_headers
 
-SERVE_COMMAND = [Path(sys.executable).with_name("landfall"), "serve", "--port", "0"]
+LANDFALL_SCRIPT = Path(sys.executable).with_name("landfall")
+SERVE_COMMAND = [sys.executable, LANDFALL_SCRIPT, "serve", "--port", "0"]
 TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.05
 
