@@ -8,6 +8,7 @@ import { connectivitySlice } from './connectivity';
 import { createCacheReducer } from './offlineCache';
 import { pendingPaymentsSlice } from './pendingPayments';
 import { preferencesSlice } from './preferences';
+import { referralLinkSlice } from './referralLink';
 import { sessionSlice } from './session';
 import { tripSlice } from './trip';
 
@@ -29,6 +30,7 @@ function createRootReducer() {
     preferences: persistSlice('preferences', preferencesSlice.reducer),
     compatibility: persistSlice('compatibility', compatibilitySlice.reducer),
     pendingPayments: persistSlice('pendingPayments', pendingPaymentsSlice.reducer),
+    referralLink: persistSlice('referralLink', referralLinkSlice.reducer),
     trip: persistSlice('trip', tripSlice.reducer),
     arrivalChecklist: persistSlice('arrivalChecklist', arrivalChecklistSlice.reducer),
     cache: combineReducers({

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface SessionState {
   userId: string | null;
@@ -25,3 +25,6 @@ export const sessionSlice = createSlice({
 });
 
 export const { signedIn, signedOut, clockOffsetMeasured } = sessionSlice.actions;
+
+/** Slices that outlive a sign-out remove the data of `userId` on this action. */
+export const accountDeleted = createAction<{ userId: string }>('session/accountDeleted');

@@ -22,13 +22,15 @@ export type RootStackParamList = {
   /** `esimId` preselects a top-up of that eSIM. */
   Checkout: { destinationId: string; planId: string; esimId?: string };
   TripPlanner: undefined;
+  TripCountryPicker: undefined;
+  TripQuotes: undefined;
   Compatibility: undefined;
   InstallHelp: { esimId?: string } | undefined;
   ArrivalChecklist: { esimId?: string } | undefined;
   Settings: undefined;
   Support: { orderId?: string; esimId?: string } | undefined;
-  SignIn: { referralCode?: string } | undefined;
-  VerifyCode: { email: string; referralCode?: string };
+  SignIn: undefined;
+  VerifyCode: { email: string; referralCode: string };
   OrderStatus: { orderId: string };
   EsimDetail: { esimId: string };
   EsimInstall: { esimId: string };

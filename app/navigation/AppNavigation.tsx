@@ -4,10 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
 import { colors } from '../../constants/theme';
+import { useStoreInfo } from '../../hooks/useCatalog';
 import { useEsimPrefetch } from '../../hooks/useEsimPrefetch';
 import { useLocaleSync } from '../../hooks/useLocaleSync';
 import { usePendingPaymentRecovery } from '../../hooks/usePendingPaymentRecovery';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
+import { useReferralLink } from '../../hooks/useReferralLink';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTokenRenewal } from '../../hooks/useTokenRenewal';
 import { OnboardingNavigator } from '../onboarding/OnboardingNavigator';
@@ -19,6 +21,8 @@ const documentTitle = { enabled: false };
 function AppEffects(): null {
   useTokenRenewal();
   useLocaleSync();
+  // Caches the support address before the user needs it offline.
+  useStoreInfo();
   useEsimPrefetch();
   usePendingPaymentRecovery();
   usePushNotifications();
@@ -42,6 +46,7 @@ function MainNavigation(): ReactElement {
 
 /** Onboarding has its own container, so the link that launched the app opens after it. */
 export function AppNavigation(): ReactElement {
+  useReferralLink();
   const hasCompletedOnboarding = useAppSelector(
     (state) => state.preferences.hasCompletedOnboarding,
   );

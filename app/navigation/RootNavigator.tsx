@@ -21,7 +21,9 @@ import { ReferralScreen } from '../profile/ReferralScreen';
 import { SettingsScreen } from '../profile/SettingsScreen';
 import { SupportScreen } from '../profile/SupportScreen';
 import { DestinationScreen } from '../shop/DestinationScreen';
+import { TripCountryPickerScreen } from '../shop/TripCountryPickerScreen';
 import { TripPlannerScreen } from '../shop/TripPlannerScreen';
+import { TripQuotesScreen } from '../shop/TripQuotesScreen';
 import { AddFundsScreen } from '../wallet/AddFundsScreen';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -39,6 +41,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Destination" component={DestinationScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="TripPlanner" component={TripPlannerScreen} />
+      <Stack.Screen name="TripCountryPicker" component={TripCountryPickerScreen} />
+      <Stack.Screen name="TripQuotes" component={TripQuotesScreen} />
       <Stack.Screen name="Compatibility" component={CompatibilityScreen} />
       <Stack.Screen name="InstallHelp" component={InstallHelpScreen} />
       <Stack.Screen name="ArrivalChecklist" component={ArrivalChecklistScreen} />

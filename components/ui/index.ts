@@ -2,6 +2,7 @@ export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './ChipTabs';
+export * from './ConfirmationSheet';
 export * from './DashedRule';
 export * from './EmptyState';
 export * from './ErrorNotice';

@@ -9,6 +9,8 @@ export class ApiError extends Error {
     /** Null if no response arrived. */
     readonly status: number | null,
     message: string,
+    /** The `Retry-After` header of a 429. */
+    readonly retryAfterSeconds: number | null = null,
   ) {
     super(message);
     this.name = 'ApiError';

@@ -3,7 +3,7 @@ import axios, { type AxiosError, type AxiosInstance } from 'axios';
 import { ApiError } from './ApiError';
 import type { ErrorResponse } from '../../types/models';
 
-const READ_TIMEOUT_MS = 8_000;
+export const READ_TIMEOUT_MS = 8_000;
 const WRITE_TIMEOUT_MS = 30_000;
 
 export interface ApiClientOptions {
@@ -20,8 +20,10 @@ export interface Credentials {
 
 function convertError(error: AxiosError<Partial<ErrorResponse> | undefined>): ApiError {
   if (!error.response) return new ApiError('offline', null, error.message);
-  const { status, data } = error.response;
-  return new ApiError(data?.code ?? 'unknown', status, data?.message ?? error.message);
+  const { status, data, headers } = error.response;
+  const retryAfterSeconds = Number(headers?.['retry-after']) || null;
+  const message = data?.message ?? error.message;
+  return new ApiError(data?.code ?? 'unknown', status, message, retryAfterSeconds);
 }
 
 /** A client that sends no token. Failures are `ApiError`s. */
@@ -31,7 +33,7 @@ export function createPublicClient({
 }: ApiClientOptions): AxiosInstance {
   const client = axios.create({ baseURL: baseUrl });
   client.interceptors.request.use((config) => {
-    config.timeout = config.method === 'get' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+    config.timeout ||= config.method === 'get' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
     return config;
   });
   client.interceptors.response.use(
