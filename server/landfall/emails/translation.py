@@ -9,10 +9,9 @@ from importlib.resources import files
 
 from babel import dates, numbers, units
 
-from landfall.catalog.schemas import PlanTerms
+from landfall.catalog.schemas import MB_PER_GB, PlanTerms
 from landfall.schemas import Locale
 
-MB_PER_GB = 1000
 BASIS_POINTS_PER_UNIT = 10_000
 
 

@@ -46,7 +46,7 @@ def test_label_stays_text(server, headers, mailer):
     ("locale", "expected_subject", "expected_plan"),
     [
         ("en", "Your eSIM is ready: Japan", "Unlimited · 1 day"),
-        ("tr", "eSIM’iniz hazır: Japonya", "Sınırsız · 1 gün"),
+        ("tr", "eSIM’in hazır: Japonya", "Sınırsız · 1 gün"),
         ("es", "Tu eSIM está lista: Japón", "Ilimitado · 1 día"),
         ("fr", "Votre eSIM est prête\xa0: Japon", "Illimité · 1\xa0jour"),
         ("de", "Deine eSIM ist bereit: Japan", "Unbegrenzt · 1 Tag"),

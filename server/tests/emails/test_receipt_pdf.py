@@ -24,6 +24,7 @@ def fetch_receipt(server, headers, order):
     return get_json(server, headers, f"/orders/{order['id']}/receipt")
 
 
+@pytest.mark.settings(tax_rate_basis_points=2000)
 def test_pdf_holds_the_values_of_the_receipt(server, headers, mailer):
     receipt = fetch_receipt(server, headers, buy_esim(server, headers, "JP-1GB-7D"))
 
