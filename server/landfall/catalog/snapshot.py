@@ -35,11 +35,12 @@ def load_snapshot(session: Session, currency: str) -> CatalogSnapshot:
     plan_bodies = {}
     plans_by_country: defaultdict[str, list[Plan]] = defaultdict(list)
     for row in session.scalars(select(models.Destination).order_by(models.Destination.id)):
-        plans = _build_plans(rows_by_destination[row.id], currency)
+        plans = build_plans(rows_by_destination[row.id], currency)
         # A destination with nothing on sale keeps an empty plan list, as its eSIMs still ask.
         plan_bodies[row.id] = EncodedBody(PlanList(items=plans))
         if plans:
-            destinations.append(_build_destination(row, plans, currency))
+            min_price_minor = min(plan.price_minor for plan in plans)
+            destinations.append(build_destination(row, min_price_minor, currency))
             for country_code in row.country_codes:
                 plans_by_country[country_code] += plans
     return CatalogSnapshot(
@@ -64,7 +65,7 @@ def _load_listed_plans(session: Session) -> defaultdict[str, list[models.Plan]]:
     return rows_by_destination
 
 
-def _build_plans(rows: list[models.Plan], currency: str) -> list[Plan]:
+def build_plans(rows: list[models.Plan], currency: str) -> list[Plan]:
     prices_per_gb = {
         row.id: Fraction(row.price_minor * MB_PER_GB, row.data_mb) for row in rows if row.data_mb
     }
@@ -84,13 +85,13 @@ def _build_plans(rows: list[models.Plan], currency: str) -> list[Plan]:
     ]
 
 
-def _build_destination(row: models.Destination, plans: list[Plan], currency: str) -> Destination:
+def build_destination(row: models.Destination, min_price_minor: int, currency: str) -> Destination:
     return Destination(
         id=row.id,
         kind=row.kind,
         name=row.name,
         country_codes=row.country_codes,
-        min_price_minor=min(plan.price_minor for plan in plans),
+        min_price_minor=min_price_minor,
         currency=currency,
         time_zone=row.time_zone,
         popularity_rank=row.popularity_rank,
