@@ -7,6 +7,7 @@ from hypothesis import HealthCheck, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import Bundle, RuleBasedStateMachine, initialize, invariant, multiple, rule
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from dev.gateways.esim_provider import ProviderMode
 from landfall.errors import ApiError
@@ -64,7 +65,8 @@ class MoneyMachine(RuleBasedStateMachine):
             self.users.append(sign_in_referred_user(self.server, self.users[-1], email))
 
     def load_rows(self, model):
-        return self.server.read(lambda session: list(session.scalars(select(model))))
+        with Session(self.server.context.database.read_engine) as session:
+            return list(session.scalars(select(model)))
 
     def submit_order(self, headers, plan_id, **fields):
         request = build_order_request(self.server, plan_id, **fields)
