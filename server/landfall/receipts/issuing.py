@@ -4,7 +4,7 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from landfall.accounts.models import User
-from landfall.catalog.schemas import DestinationSummary, PlanTerms
+from landfall.catalog.schemas import MB_PER_GB, DestinationSummary, PlanTerms
 from landfall.database import build_insert
 from landfall.payments.models import Payment
 from landfall.receipts.models import Receipt, ReceiptCounter
@@ -14,7 +14,6 @@ from landfall.schemas import PaymentMethod
 from landfall.settings import Settings
 
 BASIS_POINTS_PER_UNIT = 10_000
-MB_PER_GB = 1000
 
 
 def calculate_included_tax(total_minor: int, rate_basis_points: int) -> int:
