@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import type { Formatter } from './format';
 import type { Esim, EsimPlan, Locale, PlanTerms } from '../types/models';
 
+export const MAX_LABEL_LENGTH = 40;
+
 export interface EsimUsage {
   /** True for an unlimited plan, whose amounts refer to today's full-speed allowance. */
   isDaily: boolean;

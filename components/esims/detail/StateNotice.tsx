@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../../hooks/useFormat';
+import type { Esim } from '../../../types/models';
+import { isRefundPending } from '../../../utils/esimState';
+import { getCurrentPlan } from '../../../utils/esimSummary';
+import { Notice, Text } from '../../ui';
+import { InstallNotices } from '../InstallNotices';
+
+/** Explains the state of a delivered eSIM. A running data package needs no explanation. */
+export function StateNotice({ esim }: { esim: Esim }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatNumber, formatTimestamp } = useFormat();
+
+  if (isRefundPending(esim) || esim.state === 'expired') return <InstallNotices esim={esim} />;
+  if (esim.state === 'ready' || esim.state === 'installed') {
+    return <Notice icon="airplane-outline" text={t('esims.detail.notStarted')} />;
+  }
+  if (esim.state === 'depleted') {
+    return <Notice tone="danger" icon="alert-circle-outline" text={t('esims.detail.depleted')} />;
+  }
+  if (esim.resetsAt === null) return null;
+
+  const time = formatTimestamp(esim.resetsAt);
+  if (!esim.isThrottled) {
+    return <Notice icon="refresh-outline" text={t('esims.detail.resetsAt', { time })} />;
+  }
+  const value = formatNumber(getCurrentPlan(esim).terms.throttledKbps ?? 0);
+  const speed = t('common.kilobitsPerSecond', { value });
+  return (
+    <Notice tone="warning" icon="speedometer-outline" text={t('esims.status.throttled')}>
+      <Text variant="detail" color="warning" className="-mt-1.5">
+        {t('esims.detail.throttledSpeed', { speed, time })}
+      </Text>
+    </Notice>
+  );
+}
