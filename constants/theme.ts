@@ -2,6 +2,7 @@
 export const colors = {
   brand: '#274b46',
   'brand-fill': '#376a63',
+  'brand-light': '#4e8f7d',
   'brand-tint': '#f1f7f5',
   action: '#191313',
   highlight: '#fdd744',

@@ -31,12 +31,13 @@ export type RootStackParamList = {
   Support: { orderId?: string; esimId?: string } | undefined;
   SignIn: undefined;
   VerifyCode: { email: string; referralCode: string };
-  OrderStatus: { orderId: string };
+  OrderStatus: { orderId: string; isForSomeoneElse?: boolean };
   EsimDetail: { esimId: string };
   EsimInstall: { esimId: string };
   Orders: undefined;
   Receipt: { orderId: string };
   AddFunds: undefined;
+  DepositStatus: { clientDepositKey: string };
   Referral: undefined;
   DeleteAccount: undefined;
 };

@@ -31,6 +31,8 @@ export interface Formatter {
   formatDate(timestamp: Timestamp): string;
   /** "4 February 2027". */
   formatLongDate(timestamp: Timestamp): string;
+  /** The long date in UTC, as receipts state it. */
+  formatUtcDate(timestamp: Timestamp): string;
   /** "Today", "Yesterday" or the date. */
   formatDay(timestamp: Timestamp): string;
   /** The time, preceded by the date unless it is today. */
@@ -97,6 +99,8 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
     formatAllowance: ({ dataMB }) => (dataMB === null ? t('common.unlimited') : formatData(dataMB)),
     formatLongDate: (timestamp) =>
       formatInstant(timestamp, { day: 'numeric', month: 'long', year: 'numeric' }),
+    formatUtcDate: (timestamp) =>
+      formatInstant(timestamp, { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' }),
     formatTimestamp: (timestamp) =>
       dayjs().isSame(timestamp, 'day')
         ? formatTime(timestamp)

@@ -25,6 +25,7 @@ import { TripCountryPickerScreen } from '../shop/TripCountryPickerScreen';
 import { TripPlannerScreen } from '../shop/TripPlannerScreen';
 import { TripQuotesScreen } from '../shop/TripQuotesScreen';
 import { AddFundsScreen } from '../wallet/AddFundsScreen';
+import { DepositStatusScreen } from '../wallet/DepositStatusScreen';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -56,6 +57,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Orders" component={OrdersScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="AddFunds" component={AddFundsScreen} />
+          <Stack.Screen name="DepositStatus" component={DepositStatusScreen} />
           <Stack.Screen name="Referral" component={ReferralScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </>

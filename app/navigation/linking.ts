@@ -26,6 +26,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Orders: 'orders',
       Receipt: 'orders/:orderId/receipt',
       AddFunds: 'wallet/add-funds',
+      DepositStatus: 'wallet/deposits/:clientDepositKey',
       Referral: 'referral',
       DeleteAccount: 'settings/delete-account',
     },

@@ -6,8 +6,16 @@ import type { Esim } from '../../types/models';
 import { findUnusedInstallDetails } from '../../utils/installDetails';
 import { Button, Notice, Sheet, Text } from '../ui';
 
+interface ShareInstallButtonProps {
+  esim: Esim;
+  variant?: 'link' | 'primary';
+}
+
 /** Renders nothing once the code has been used. */
-export function ShareInstallButton({ esim }: { esim: Esim }): ReactElement | null {
+export function ShareInstallButton({
+  esim,
+  variant = 'link',
+}: ShareInstallButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const sharing = useInstallSharing(esim);
@@ -22,7 +30,7 @@ export function ShareInstallButton({ esim }: { esim: Esim }): ReactElement | nul
   return (
     <>
       <Button
-        variant="link"
+        variant={variant}
         icon="share-outline"
         label={t('install.share.title')}
         onPress={() => setIsOpen(true)}

@@ -11,8 +11,9 @@ interface ListRowProps {
   /** Usually an `IconCircle` or a flag. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Makes the row a button with a chevron. */
+  /** Makes the row a button. */
   onPress?: (() => void) | undefined;
+  hasChevron?: boolean;
   hasDivider?: boolean;
   testID?: string;
 }
@@ -23,6 +24,7 @@ export function ListRow({
   leading,
   trailing,
   onPress,
+  hasChevron = true,
   hasDivider = true,
   testID,
 }: ListRowProps): ReactElement {
@@ -52,7 +54,7 @@ export function ListRow({
   return (
     <Touchable onPress={onPress} className={className} testID={testID}>
       {content}
-      <Icon name="chevron-forward" size={18} color="outline" />
+      {hasChevron && <Icon name="chevron-forward" size={18} color="outline" />}
     </Touchable>
   );
 }

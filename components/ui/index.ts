@@ -14,6 +14,8 @@ export * from './ListRow';
 export * from './Notice';
 export * from './OfflineBanner';
 export * from './OptionCard';
+export * from './PagedList';
+export * from './QueryScreen';
 export * from './QueryState';
 export * from './Screen';
 export * from './Section';
