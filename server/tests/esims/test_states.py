@@ -135,3 +135,12 @@ def test_refunded_esim_loses_its_install_details(esim, server, headers):
     body = esim.fetch()
 
     assert (body["state"], body["qrPayload"], body["activationCode"]) == ("failed", None, None)
+
+
+def test_esim_being_cancelled_cannot_be_topped_up_or_shared(esim, server, headers, provider):
+    provider.is_available = False
+    post_refund(server, headers, esim.order)
+
+    body = esim.fetch()
+
+    assert (body["state"], body["canTopUp"], body["canShare"]) == ("ready", False, False)
