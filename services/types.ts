@@ -78,7 +78,10 @@ export interface DeviceGateway {
 
 export interface SharingGateway {
   shareText(text: string): Promise<void>;
-  /** Prints `html` to a PDF named `fileName` and opens the share sheet. */
+  /**
+   * Prints `html` to an A4 PDF named `fileName` and opens the share sheet. A document with a
+   * `<head>` may use the families `fonts.regular` and `fonts.semibold`.
+   */
   sharePdf(html: string, fileName: string): Promise<void>;
 }
 
