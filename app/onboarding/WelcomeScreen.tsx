@@ -36,7 +36,7 @@ export function WelcomeScreen({
       </View>
       <ScreenBody>
         <View className="grow items-center justify-center gap-2">
-          <View className={isCompact ? 'w-48' : 'mb-5 w-full'}>
+          <View className={isCompact ? 'mb-2 w-48' : 'mb-5 w-full'}>
             <CoverFan />
           </View>
           <Text variant={isCompact ? 'headline' : 'title'} role="heading" className="text-center">

@@ -5,8 +5,10 @@ import { shadows } from '../../constants/theme';
 import { DestinationCover } from '../destination/DestinationCover';
 import { Icon, type IconName } from '../ui';
 
-const MAX_HEIGHT = 220;
-const WINDOW_HEIGHT_SHARE = 0.24;
+const MIN_SIZE = 104;
+const MAX_SIZE = 210;
+/** The height that the rest of the screen needs. The illustration takes what is left. */
+const RESERVED_HEIGHT = 600;
 
 const BADGES = {
   question: { icon: 'help', backgroundClass: 'bg-highlight', color: 'action' },
@@ -18,7 +20,8 @@ export type PhoneBadge = keyof typeof BADGES;
 
 /** A phone that shows a destination cover, with a status badge at its corner. */
 export function PhoneIllustration({ badge = 'question' }: { badge?: PhoneBadge }): ReactElement {
-  const size = Math.min(MAX_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const size = Math.max(MIN_SIZE, Math.min(MAX_SIZE, freeHeight));
   const { icon, backgroundClass, color } = BADGES[badge];
   return (
     <View

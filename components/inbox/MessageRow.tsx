@@ -10,7 +10,7 @@ import { Icon, Text, Touchable } from '../ui';
 
 const KIND_BADGES = {
   esim_ready: { icon: 'checkmark', backgroundClass: 'bg-success' },
-  low_data: { icon: 'speedometer', backgroundClass: 'bg-warning-fill' },
+  low_data: { icon: 'alert', backgroundClass: 'bg-warning-fill' },
   refund: { icon: 'arrow-undo', backgroundClass: 'bg-content' },
 } as const;
 
@@ -37,7 +37,7 @@ export function MessageRow({ notification, onPress }: MessageRowProps): ReactEle
         <View
           className={`absolute -bottom-1 -right-1 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-surface ${backgroundClass}`}
         >
-          <Icon name={icon} size={11} color="inverse" />
+          <Icon name={icon} size={12} color="inverse" />
         </View>
       </View>
       <View className="flex-1 gap-0.5">
