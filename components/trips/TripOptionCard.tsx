@@ -8,6 +8,7 @@ import { useEsims } from '../../hooks/useEsims';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Plan } from '../../types/models';
+import { describePlan } from '../../utils/esimSummary';
 import { findPurchases, listCountryCodes, type TripOption } from '../../utils/trip';
 import { DestinationFlag } from '../destination/DestinationFlag';
 import { Badge, Card, DashedRule, ListRow, Text } from '../ui';
@@ -23,7 +24,7 @@ interface QuotedPlanRowProps {
 function QuotedPlanRow({ plan, coveredId, esimId }: QuotedPlanRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAllowance, formatMoney } = useFormat();
+  const format = useFormat();
   const getName = useDestinationNames();
   const { destinationId } = plan;
   const destination = getName(destinationId);
@@ -40,13 +41,13 @@ function QuotedPlanRow({ plan, coveredId, esimId }: QuotedPlanRowProps): ReactEl
           ? destination
           : t('trips.quotes.planFor', { country: getName(coveredId), destination })
       }
-      subtitle={`${formatAllowance(plan)} · ${t('common.days', { count: plan.validityDays })}`}
+      subtitle={describePlan(plan, t, format)}
       leading={<DestinationFlag destinationId={coveredId} size={36} />}
       trailing={
         esimId ? (
           <Badge tone="success" label={t('trips.quotes.bought')} />
         ) : (
-          <Text weight="semibold">{formatMoney(plan.priceMinor, plan.currency)}</Text>
+          <Text weight="semibold">{format.formatMoney(plan.priceMinor, plan.currency)}</Text>
         )
       }
       hasDivider={false}
