@@ -20,19 +20,24 @@ class CatalogCache:
         self._lock = asyncio.Lock()
 
     async def get_snapshot(self) -> CatalogSnapshot:
-        """One request per interval checks the revision. The others do not wait for it."""
-        now = self._context.clock.now()
+        """One request per interval checks the revision. Others wait only for the first load."""
+        if self._snapshot is None:
+            async with self._lock:
+                self._snapshot = self._snapshot or await self._load_snapshot()
+        elif self._is_check_due() and not self._lock.locked():
+            async with self._lock:
+                self._checked_at = self._context.clock.now()
+                revision_number = await self._context.database.read(get_revision_number)
+                if revision_number != self._snapshot.revision_number:
+                    self._snapshot = await self._load_snapshot()
+        return self._snapshot
+
+    def _is_check_due(self) -> bool:
         # abs() covers a system clock that was set back.
-        is_recent = abs(now - self._checked_at) < REVISION_CHECK_INTERVAL
-        if self._snapshot is not None and (is_recent or self._lock.locked()):
-            return self._snapshot
-        self._checked_at = now
-        async with self._lock:
-            database = self._context.database
-            revision_number = await database.read(get_revision_number)
-            if self._snapshot is None or self._snapshot.revision_number != revision_number:
-                self._snapshot = await database.read(load_snapshot, self._context.settings.currency)
-            return self._snapshot
+        return abs(self._context.clock.now() - self._checked_at) >= REVISION_CHECK_INTERVAL
+
+    async def _load_snapshot(self) -> CatalogSnapshot:
+        return await self._context.database.read(load_snapshot, self._context.settings.currency)
 
 
 async def get_catalog(request: Request) -> CatalogSnapshot:

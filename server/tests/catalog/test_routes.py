@@ -1,6 +1,9 @@
+import asyncio
+
 import pytest
 from sqlalchemy import event
 
+from landfall.catalog.cache import CatalogCache
 from landfall.catalog.queries import find_time_zone, load_offer
 from landfall.catalog.updates import save_catalog
 from landfall.errors import ApiError, ErrorCode
@@ -9,6 +12,13 @@ from tests.catalog_data import DESTINATIONS, build_plan, set_plan_price, update_
 
 def get_items_by_id(client, path):
     return {item["id"]: item for item in client.get(path).json()["items"]}
+
+
+def record_statements(server):
+    statements = []
+    engine = server.context.database.read_engine
+    event.listen(engine, "before_cursor_execute", lambda *args: statements.append(args[2]))
+    return statements
 
 
 def unlist_japan(server):
@@ -101,11 +111,19 @@ def test_price_change_keeps_the_entity_tag_of_other_destinations(server, client,
 
 def test_requests_within_one_second_run_no_query(server, client):
     client.get("/destinations")
-    statements = []
-    engine = server.context.database.read_engine
-    event.listen(engine, "before_cursor_execute", lambda *args: statements.append(args[2]))
+    statements = record_statements(server)
     client.get("/destinations/JP/plans")
     assert statements == []
+
+
+def test_concurrent_first_requests_share_one_transaction(server):
+    async def get_snapshots():
+        cache = CatalogCache(server.context)
+        await asyncio.gather(*(cache.get_snapshot() for _ in range(20)))
+
+    statements = record_statements(server)
+    server.call(get_snapshots)
+    assert sum("catalog_revisions" in statement for statement in statements) == 1
 
 
 @pytest.mark.parametrize(
