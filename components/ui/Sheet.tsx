@@ -25,7 +25,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
-export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactElement {
+/** Presents itself on mount. The library closes it with an animation on unmount. */
+function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -35,22 +36,24 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
   });
 
   useEffect(() => {
-    if (!isOpen) return undefined;
-    const modal = modalRef.current;
     Keyboard.dismiss();
-    modal?.present();
+    modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
       subscription.remove();
       Keyboard.dismiss();
-      modal?.dismiss();
     };
-  }, [isOpen]);
+  }, []);
+
+  function handleDismiss(): void {
+    // After an unmount the owner has closed this sheet already, and may have opened the next one.
+    if (modalRef.current) onClose();
+  }
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
       accessibilityRole="none"
@@ -86,4 +89,12 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/**
+ * Each opening mounts a new modal. One that is reused cannot be presented again if `dismiss` was
+ * called after a swipe had closed it, or if it rendered while it was closing.
+ */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...props} /> : null;
 }
