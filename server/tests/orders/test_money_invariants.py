@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from dev.gateways.esim_provider import ProviderMode
 from landfall.errors import ApiError
+from landfall.esims.models import Esim
 from landfall.jobs.queue import list_failed_jobs
 from landfall.notifications.models import Notification
 from landfall.orders.models import Order
@@ -204,6 +205,12 @@ class MoneyMachine(RuleBasedStateMachine):
         statuses = {order.id: order.status for order in self.load_rows(Order)}
         for referral in self.load_rows(Referral):
             assert (referral.status == "confirmed") == (statuses[referral.order_id] == "completed")
+
+    @invariant()
+    def check_completed_orders_have_usable_esims(self):
+        usable_ids = {esim.id for esim in self.load_rows(Esim) if esim.qr_payload}
+        orders = self.load_rows(Order)
+        assert {order.esim_id for order in orders if order.status == "completed"} <= usable_ids
 
     def teardown(self):
         with self.exit_stack:
