@@ -76,9 +76,11 @@ class MoneyMachine(RuleBasedStateMachine):
         return (headers, request, response.json()) if response.is_success else multiple()
 
     @initialize(target=purchases, user_index=USER_INDEXES)
-    def buy_first_esim(self, user_index):
+    def buy_esim_with_top_up(self, user_index):
         deposit_funds(self.server, self.users[user_index], 1100)
         purchase = self.submit_order(self.users[user_index], "JP-1GB-7D")
+        self.server.run_jobs()
+        self.order_top_up(purchase, "JP-1GB-7D", "wallet", None)
         self.server.run_jobs()
         return purchase
 
@@ -119,9 +121,10 @@ class MoneyMachine(RuleBasedStateMachine):
         for key in self.processor.records_by_key:
             self.processor.complete_authentication(key, is_approved=is_approved)
 
-    @rule()
-    def enable_late_captures(self):
-        capture_on_cancel(self.processor)
+    @initialize(has_late_captures=st.booleans())
+    def configure_late_captures(self, has_late_captures):
+        if has_late_captures:
+            capture_on_cancel(self.processor)
 
     @rule(is_reported=st.booleans())
     def install_esims(self, is_reported):
