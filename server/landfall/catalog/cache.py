@@ -17,27 +17,31 @@ class CatalogCache:
         self._context = context
         self._snapshot: CatalogSnapshot | None = None
         self._checked_at: datetime = context.clock.now()
-        self._lock = asyncio.Lock()
+        # A shared task wakes all of its waiters at once. A lock wakes one per loop iteration.
+        self._refresh_task: asyncio.Task[CatalogSnapshot] | None = None
 
     async def get_snapshot(self) -> CatalogSnapshot:
         """One request per interval checks the revision. Others wait only for the first load."""
-        if self._snapshot is None:
-            async with self._lock:
-                self._snapshot = self._snapshot or await self._load_snapshot()
-        elif self._is_check_due() and not self._lock.locked():
-            async with self._lock:
-                self._checked_at = self._context.clock.now()
-                revision_number = await self._context.database.read(get_revision_number)
-                if revision_number != self._snapshot.revision_number:
-                    self._snapshot = await self._load_snapshot()
-        return self._snapshot
+        if self._refresh_task is None or (self._refresh_task.done() and self._is_check_due()):
+            self._checked_at = self._context.clock.now()
+            self._refresh_task = asyncio.create_task(self._refresh_snapshot())
+        elif self._snapshot is not None:
+            return self._snapshot
+        return await asyncio.shield(self._refresh_task)
 
     def _is_check_due(self) -> bool:
         # abs() covers a system clock that was set back.
-        return abs(self._context.clock.now() - self._checked_at) >= REVISION_CHECK_INTERVAL
+        age = abs(self._context.clock.now() - self._checked_at)
+        return self._snapshot is None or age >= REVISION_CHECK_INTERVAL
 
-    async def _load_snapshot(self) -> CatalogSnapshot:
-        return await self._context.database.read(load_snapshot, self._context.settings.currency)
+    async def _refresh_snapshot(self) -> CatalogSnapshot:
+        database = self._context.database
+        if (
+            self._snapshot is None
+            or await database.read(get_revision_number) != self._snapshot.revision_number
+        ):
+            self._snapshot = await database.read(load_snapshot, self._context.settings.currency)
+        return self._snapshot
 
 
 async def get_catalog(request: Request) -> CatalogSnapshot:
