@@ -30,7 +30,8 @@ export function OrderProgress({
 }: OrderProgressProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const esimsQuery = useEsims();
+  // The list is refetched when the order settles; a fetch before that would delay the polls.
+  const esimsQuery = useEsims({ staleTime: Infinity });
   useShownPaymentRecord(order);
 
   const phase = getPaymentPhase(order);

@@ -13,7 +13,7 @@ export function StatusHeading({
 }): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
-    <View className="gap-1">
+    <View className="gap-1 py-1">
       <Text variant="headline" role="heading" className="text-center">
         {title}
       </Text>

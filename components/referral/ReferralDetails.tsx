@@ -27,7 +27,7 @@ export function ReferralDetails({ summary }: { summary: ReferralSummary }): Reac
 
   return (
     <>
-      <BrandCard regionId="asia">
+      <BrandCard regionId="africa">
         <Text variant="detail" weight="medium" color="inverse">
           {t('referral.yourCode')}
         </Text>

@@ -1,6 +1,8 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import type { AppDriver } from './AppDriver';
+import type { ServerDriver } from './ServerDriver';
 import { testCards } from '../../dev/testCards';
 
 interface CheckoutFixtures {
@@ -9,6 +11,44 @@ interface CheckoutFixtures {
 }
 
 type TestCard = keyof typeof testCards;
+
+/** Japan, 1 GB for 7 days, at 4.50. */
+export const CHECKOUT_PATH = '/checkout/JP/JP-1GB-7D';
+
+/** Returns a function that lists the amounts captured since this call. */
+export async function watchCharges(server: ServerDriver) {
+  const listCharges = async () =>
+    (await server.get<{ items: { amountMinor: number }[] }>('/dev/charges')).items;
+  const knownCount = (await listCharges()).length;
+  return async () => {
+    const charges = await listCharges();
+    return charges.slice(0, charges.length - knownCount).map((charge) => charge.amountMinor);
+  };
+}
+
+/** Lets the next POST to `url` reach the server, and resolves to its route without answering it. */
+export function withholdNextResponse(page: Page, url: string) {
+  return new Promise<Route>((resolve) => {
+    let isWithheld = false;
+    void page.route(url, async (route) => {
+      if (isWithheld || route.request().method() !== 'POST') return route.fallback();
+      isWithheld = true;
+      await route.fetch();
+      resolve(route);
+    });
+  });
+}
+
+/** Signs in a new account and opens Checkout for it. */
+export async function openCheckout(
+  { app, server }: { app: AppDriver; server: ServerDriver },
+  options: Parameters<AppDriver['launch']>[1] & { balanceMinor?: number; path?: string } = {},
+) {
+  const account = await server.signIn();
+  if (options.balanceMinor) await server.depositFunds(account, options.balanceMinor);
+  await app.launch(options.path ?? CHECKOUT_PATH, { ...options, account });
+  return account;
+}
 
 /** The Pay button of Checkout or Add funds, whatever the price. */
 export function getPayButton({ page, t }: CheckoutFixtures) {
