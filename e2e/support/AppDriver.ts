@@ -69,6 +69,8 @@ export class AppDriver {
 
   /** Airplane mode. The app's own files still load, as they do on a phone. */
   async goOffline() {
+    // Chromium treats a fulfilled page as public, which needs this to call the API after `goOnline`.
+    await this.page.context().grantPermissions(['local-network-access'], { origin: this.urls.app });
     await this.page.route(`${this.urls.app}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );

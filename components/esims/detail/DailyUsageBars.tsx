@@ -24,13 +24,9 @@ export function DailyUsageBars({ days }: { days: Esim['dailyUsage'] }): ReactEle
 
   return (
     <View accessible role="img" aria-label={t('esims.chart.description', peak)} className="gap-1">
-      <View className="flex-row items-center gap-2">
-        <Text variant="caption">{peak.amount}</Text>
-        <View className="flex-1">
-          <DashedRule />
-        </View>
-      </View>
+      <Text variant="caption">{peak.amount}</Text>
       <View className="border-b border-divider">
+        <DashedRule />
         <View className={`flex-row items-end ${gapClass}`} style={{ width }}>
           {days.map(({ date, usedMB }) => (
             <View

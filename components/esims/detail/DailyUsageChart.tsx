@@ -23,7 +23,7 @@ export function DailyUsageChart({ days }: { days: Esim['dailyUsage'] }): ReactEl
             {t('esims.chart.title')}
           </Text>
           <Text variant="detail" color="muted">
-            {t('esims.chart.average', { amount: formatData(Math.ceil(totalMB / days.length)) })}
+            {t('esims.chart.average', { amount: formatData(Math.round(totalMB / days.length)) })}
           </Text>
         </View>
         <IconButton
@@ -36,6 +36,7 @@ export function DailyUsageChart({ days }: { days: Esim['dailyUsage'] }): ReactEl
         <View className="-mb-2">
           {[...days].reverse().map(({ date, usedMB }, index) => (
             <ListRow
+              testID="daily-usage"
               key={date}
               title={formatDate(date)}
               trailing={<Text>{formatData(usedMB)}</Text>}

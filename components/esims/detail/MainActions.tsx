@@ -6,6 +6,11 @@ import { TopUpButton } from './TopUpButton';
 import type { Esim } from '../../../types/models';
 import { Button } from '../../ui';
 
+const NEXT_STEPS = {
+  ready: { label: 'install.title', screen: 'EsimInstall' },
+  installed: { label: 'install.checklist.title', screen: 'ArrivalChecklist' },
+} as const;
+
 /** The footer of the detail screen: the next step in each state. */
 export function MainActions({ esim }: { esim: Esim }): ReactElement {
   const { t } = useTranslation();
@@ -27,13 +32,12 @@ export function MainActions({ esim }: { esim: Esim }): ReactElement {
       />
     );
   }
-  if (esim.state !== 'ready') return <TopUpButton esim={esim} />;
+  if (esim.state !== 'ready' && esim.state !== 'installed') return <TopUpButton esim={esim} />;
+
+  const { label, screen } = NEXT_STEPS[esim.state];
   return (
     <>
-      <Button
-        label={t('install.title')}
-        onPress={() => navigation.navigate('EsimInstall', { esimId: esim.id })}
-      />
+      <Button label={t(label)} onPress={() => navigation.navigate(screen, { esimId: esim.id })} />
       <TopUpButton esim={esim} variant="secondary" />
     </>
   );

@@ -11,10 +11,13 @@ import { InstallNotices } from '../InstallNotices';
 /** Explains the state of a delivered eSIM. A running data package needs no explanation. */
 export function StateNotice({ esim }: { esim: Esim }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatNumber, formatTimestamp } = useFormat();
+  const { formatNumber, formatTime } = useFormat();
 
   if (isRefundPending(esim) || esim.state === 'expired') return <InstallNotices esim={esim} />;
-  if (esim.state === 'ready' || esim.state === 'installed') {
+  if (esim.state === 'installed') {
+    return <Notice icon="checkmark-circle-outline" text={t('esims.detail.installed')} />;
+  }
+  if (esim.state === 'ready') {
     return <Notice icon="airplane-outline" text={t('esims.detail.notStarted')} />;
   }
   if (esim.state === 'depleted') {
@@ -22,7 +25,7 @@ export function StateNotice({ esim }: { esim: Esim }): ReactElement | null {
   }
   if (esim.resetsAt === null) return null;
 
-  const time = formatTimestamp(esim.resetsAt);
+  const time = formatTime(esim.resetsAt);
   if (!esim.isThrottled) {
     return <Notice icon="refresh-outline" text={t('esims.detail.resetsAt', { time })} />;
   }

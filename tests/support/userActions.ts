@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { apiMock } from './apiMock';
+import { advanceTime } from './renderApp';
+
+/** Lets a request, a render and a sheet or screen transition finish. */
+async function settleScreen() {
+  for (const milliseconds of [20, 20, 600]) await advanceTime(milliseconds);
+}
+
+/** Presses the last match, which is the one in an open sheet if there is one. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+  await settleScreen();
+}
+
+export async function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settleScreen();
+}
+
+/** The JSON bodies sent to `url`, oldest first. */
+export function getRequestBodies(method: 'post' | 'patch', url: string) {
+  return apiMock.history[method]
+    .filter((request) => request.url === url)
+    .map((request) => JSON.parse(request.data));
+}
