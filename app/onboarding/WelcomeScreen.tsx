@@ -26,7 +26,7 @@ export function WelcomeScreen({
     >
       <View className="flex-row items-center justify-center gap-2.5 py-4">
         <Image
-          alt=""
+          aria-hidden
           source={require('../../assets/logo.png')}
           style={{ width: 32, height: 32, borderRadius: 9 }}
         />
