@@ -16,7 +16,7 @@ from landfall.models import Base
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
-READER_COUNT = 4
+POSTGRESQL_READER_COUNT = 4
 POSTGRESQL_WRITER_COUNT = 8
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
 _SIGNALS_JOBS = "signals_jobs"
@@ -75,20 +75,22 @@ class Database:
     """Runs functions of a `Session`, each in one transaction that ends before the call returns.
 
     SQLite has one writer thread, so writers queue in the process and do not compete for the file
-    lock. PostgreSQL has several, and row locks serialize them.
+    lock. It has one reader thread, because its reads are CPU work: more threads would only take
+    the GIL from the writer and the event loop. PostgreSQL has several of each, and row locks
+    serialize the writers.
     """
 
     def __init__(self, database_url: str) -> None:
         url = _parse_url(database_url)
         if url.get_backend_name() == "sqlite":
-            writer_count = 1
-            self.read_engine = _create_sqlite_engine(url, READER_COUNT, "BEGIN")
+            reader_count = writer_count = 1
+            self.read_engine = _create_sqlite_engine(url, reader_count, "BEGIN")
             self.write_engine = _create_sqlite_engine(url, writer_count, "BEGIN IMMEDIATE")
         else:
-            writer_count = POSTGRESQL_WRITER_COUNT
-            self.read_engine = _create_postgresql_engine(url, READER_COUNT, "REPEATABLE READ")
+            reader_count, writer_count = POSTGRESQL_READER_COUNT, POSTGRESQL_WRITER_COUNT
+            self.read_engine = _create_postgresql_engine(url, reader_count, "REPEATABLE READ")
             self.write_engine = _create_postgresql_engine(url, writer_count, "READ COMMITTED")
-        self._readers = ThreadPoolExecutor(READER_COUNT, "database-reader")
+        self._readers = ThreadPoolExecutor(reader_count, "database-reader")
         self._writers = ThreadPoolExecutor(writer_count, "database-writer")
         self.job_signal = asyncio.Event()
 

@@ -1,10 +1,10 @@
 """Keyset pagination, newest first."""
 
 from datetime import UTC, datetime, timedelta
-from typing import Annotated, Protocol, TypeVar
+from typing import Annotated, Generic, Protocol, TypeVar
 
 from fastapi import Query
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import Select, bindparam, tuple_
 from sqlalchemy.orm import Session, class_mapper
 
 from landfall.models import UtcDateTime
@@ -27,23 +27,30 @@ class PagedRow(Protocol):
 Row = TypeVar("Row", bound=PagedRow)
 
 
-def fetch_page(
-    session: Session, model: type[Row], statement: Select[Row], cursor: str | None
-) -> tuple[list[Row], str | None]:
-    """Return the rows of `statement` after `cursor`, and the cursor of the next page.
+class PageQuery(Generic[Row]):
+    """Pages a statement. Create it once for a frequent read: building costs more than running.
 
     `model` needs an index that ends with `created_at, id`.
     """
-    columns = class_mapper(model).columns
-    if cursor is not None:
-        microseconds, row_id = cursor.split("-", 1)
-        created_at = literal(_EPOCH + int(microseconds) * _MICROSECOND, UtcDateTime)
-        statement = statement.where(
-            tuple_(columns.created_at, columns.id) < tuple_(created_at, literal(row_id))
-        )
-    statement = statement.order_by(columns.created_at.desc(), columns.id.desc())
-    rows = list(session.scalars(statement.limit(PAGE_SIZE + 1)))
-    if len(rows) <= PAGE_SIZE:
-        return rows, None
-    last_row = rows[PAGE_SIZE - 1]
-    return rows[:PAGE_SIZE], f"{(last_row.created_at - _EPOCH) // _MICROSECOND}-{last_row.id}"
+
+    def __init__(self, model: type[Row], statement: Select[Row]) -> None:
+        columns = class_mapper(model, configure=False).columns
+        newest_first = statement.order_by(columns.created_at.desc(), columns.id.desc())
+        position = tuple_(bindparam("cursor_time", type_=UtcDateTime), bindparam("cursor_id"))
+        self._first_page = newest_first.limit(bindparam("limit"))
+        self._later_page = self._first_page.where(tuple_(columns.created_at, columns.id) < position)
+
+    def fetch_page(
+        self, session: Session, cursor: str | None, **parameters: object
+    ) -> tuple[list[Row], str | None]:
+        """Return the rows after `cursor`, and the cursor of the next page."""
+        statement = self._first_page
+        if cursor is not None:
+            microseconds, parameters["cursor_id"] = cursor.split("-", 1)
+            parameters["cursor_time"] = _EPOCH + int(microseconds) * _MICROSECOND
+            statement = self._later_page
+        rows = list(session.scalars(statement, parameters | {"limit": PAGE_SIZE + 1}))
+        if len(rows) <= PAGE_SIZE:
+            return rows, None
+        last_row = rows[PAGE_SIZE - 1]
+        return rows[:PAGE_SIZE], f"{(last_row.created_at - _EPOCH) // _MICROSECOND}-{last_row.id}"

@@ -64,9 +64,8 @@ def fetch_esim_page(
             return esims, None
 
     owned_esims = _SELECT_ESIMS.where(Esim.user_id == user_id)
-    ended_esims, next_cursor = pagination.fetch_page(
-        session, Esim, owned_esims.where(~_is_in_use(now)), cursor
-    )
+    ended_query = pagination.PageQuery(Esim, owned_esims.where(~_is_in_use(now)))
+    ended_esims, next_cursor = ended_query.fetch_page(session, cursor)
     if cursor is not None:
         return ended_esims, next_cursor
     esims = [*session.scalars(owned_esims.where(_is_in_use(now))), *ended_esims]

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import bindparam, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from landfall.catalog.schemas import DestinationSummary
@@ -10,10 +10,14 @@ from landfall.errors import ApiError, ErrorCode
 from landfall.jobs.queue import enqueue_job
 from landfall.notifications import schemas
 from landfall.notifications.models import Notification, NotificationKind
-from landfall.pagination import fetch_page
+from landfall.pagination import PageQuery
 from landfall.schemas import PaymentMethod
 
 SEND_EMAIL_JOB = "send_notification_email"
+
+_IS_OWNED = Notification.user_id == bindparam("user_id")
+_NOTIFICATIONS = PageQuery(Notification, select(Notification).where(_IS_OWNED))
+_SELECT_UNREAD_COUNT = select(func.count()).where(_IS_OWNED, ~Notification.read)
 
 
 def add_notification(session: Session, notification: Notification) -> None:
@@ -60,11 +64,8 @@ def notify_refund(
 def list_notifications(
     session: Session, user_id: str, cursor: str | None
 ) -> schemas.NotificationList:
-    is_owned = Notification.user_id == user_id
-    rows, next_cursor = fetch_page(
-        session, Notification, select(Notification).where(is_owned), cursor
-    )
-    unread_count = session.scalars(select(func.count()).where(is_owned, ~Notification.read)).one()
+    rows, next_cursor = _NOTIFICATIONS.fetch_page(session, cursor, user_id=user_id)
+    unread_count = session.scalars(_SELECT_UNREAD_COUNT, {"user_id": user_id}).one()
     return schemas.NotificationList(
         items=[schemas.Notification.model_validate(row) for row in rows],
         next_cursor=next_cursor,

@@ -1,6 +1,7 @@
 """Sends the email of a completed order, with the QR code and the receipt."""
 
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from email.message import EmailMessage
 
@@ -17,6 +18,9 @@ from landfall.receipts.pdf import build_receipt_attachment
 from landfall.receipts.queries import get_owned_receipt
 from landfall.receipts.schemas import Receipt
 
+# Rendering is CPU work. On more than one thread, a backlog of emails starves requests of the GIL.
+_RENDERER = ThreadPoolExecutor(1, "email-renderer")
+
 
 @dataclass(frozen=True)
 class _Confirmation:
@@ -29,7 +33,8 @@ class _Confirmation:
 async def send_confirmation_email(context: Context, order_id: str) -> None:
     confirmation = await context.database.read(_load_confirmation, order_id)
     if confirmation is not None:
-        message = await asyncio.to_thread(_build_message, confirmation)
+        loop = asyncio.get_running_loop()
+        message = await loop.run_in_executor(_RENDERER, _build_message, confirmation)
         await context.gateways.mailer.send_message(message)
 
 

@@ -1,14 +1,22 @@
-from sqlalchemy import exists, or_, select
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.orm import Session
 
 from landfall.accounts.locking import lock_user
 from landfall.errors import ApiError, ErrorCode
 from landfall.orders import schemas
 from landfall.orders.models import REFUNDABLE_STATUSES, UNDELIVERED_STATUSES, Order
-from landfall.pagination import fetch_page
+from landfall.pagination import PageQuery
 from landfall.payments.models import Payment, PaymentRefundStatus
 from landfall.payments.queries import has_pending_payments, has_pending_refunds
 from landfall.receipts.models import Receipt
+
+_SELECT_ORDERS = select(Order).filter_by(user_id=bindparam("user_id"))
+_ORDERS = PageQuery(Order, _SELECT_ORDERS)
+_ORDERS_BY_KEY = PageQuery(Order, _SELECT_ORDERS.filter_by(client_order_key=bindparam("key")))
+_SELECT_PAYMENTS = select(Payment).where(Payment.id.in_(bindparam("order_ids")))
+_SELECT_RECEIPT_ORDER_IDS = select(Receipt.order_id).where(
+    Receipt.order_id.in_(bindparam("order_ids"))
+)
 
 
 def lock_order(session: Session, order_id: str) -> Order | None:
@@ -65,23 +73,20 @@ def get_order(session: Session, user_id: str, order_id: str) -> schemas.Order:
 def list_orders(
     session: Session, user_id: str, cursor: str | None, client_order_key: str | None = None
 ) -> schemas.OrderList:
-    statement = select(Order).where(Order.user_id == user_id)
-    if client_order_key is not None:
-        statement = statement.where(Order.client_order_key == client_order_key)
-    orders, next_cursor = fetch_page(session, Order, statement, cursor)
+    query = _ORDERS if client_order_key is None else _ORDERS_BY_KEY
+    orders, next_cursor = query.fetch_page(session, cursor, user_id=user_id, key=client_order_key)
     return schemas.OrderList(items=_serialize_orders(session, orders), next_cursor=next_cursor)
 
 
 def _serialize_orders(session: Session, orders: list[Order]) -> list[schemas.Order]:
     responses = {order.id: schemas.Order.model_validate(order) for order in orders}
-    for payment in session.scalars(select(Payment).where(Payment.id.in_(responses))):
+    parameters = {"order_ids": list(responses)}
+    for payment in session.scalars(_SELECT_PAYMENTS, parameters):
         response = responses[payment.id]
         response.payment_ref = payment.reference
         response.next_action_url = payment.next_action_url
         response.card_brand = payment.card_brand
         response.card_last4 = payment.card_last4
-    for order_id in session.scalars(
-        select(Receipt.order_id).where(Receipt.order_id.in_(responses))
-    ):
+    for order_id in session.scalars(_SELECT_RECEIPT_ORDER_IDS, parameters):
         responses[order_id].has_receipt = True
     return list(responses.values())

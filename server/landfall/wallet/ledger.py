@@ -1,18 +1,20 @@
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from landfall.errors import ApiError, ErrorCode
 from landfall.wallet.models import TransactionKind, WalletTransaction
 
+_SELECT_BALANCE = select(func.sum(WalletTransaction.amount_minor)).where(
+    WalletTransaction.user_id == bindparam("user_id")
+)
+
 
 def get_balance(session: Session, user_id: str, *kinds: TransactionKind) -> int:
     """Return the sum of the user's transactions, or only of those of `kinds`."""
-    statement = select(func.sum(WalletTransaction.amount_minor)).where(
-        WalletTransaction.user_id == user_id
-    )
+    statement = _SELECT_BALANCE
     if kinds:
         statement = statement.where(WalletTransaction.kind.in_(kinds))
-    return session.scalar(statement) or 0
+    return session.scalar(statement, {"user_id": user_id}) or 0
 
 
 def post_transaction(session: Session, transaction: WalletTransaction) -> None:

@@ -1,15 +1,23 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from landfall.pagination import fetch_page
+from landfall.pagination import PageQuery
 from landfall.wallet import schemas
 from landfall.wallet.ledger import get_balance
 from landfall.wallet.models import Deposit, WalletTransaction
 
+_TRANSACTIONS = PageQuery(
+    WalletTransaction, select(WalletTransaction).filter_by(user_id=bindparam("user_id"))
+)
+_SELECT_DEPOSITS = select(Deposit).filter_by(user_id=bindparam("user_id"))
+_DEPOSITS = PageQuery(Deposit, _SELECT_DEPOSITS)
+_DEPOSITS_BY_KEY = PageQuery(
+    Deposit, _SELECT_DEPOSITS.filter_by(client_deposit_key=bindparam("key"))
+)
+
 
 def get_wallet(session: Session, user_id: str, currency: str, cursor: str | None) -> schemas.Wallet:
-    statement = select(WalletTransaction).where(WalletTransaction.user_id == user_id)
-    transactions, next_cursor = fetch_page(session, WalletTransaction, statement, cursor)
+    transactions, next_cursor = _TRANSACTIONS.fetch_page(session, cursor, user_id=user_id)
     return schemas.Wallet(
         balance_minor=get_balance(session, user_id),
         currency=currency,
@@ -27,10 +35,10 @@ def get_deposit(session: Session, deposit_id: str) -> schemas.Deposit:
 def list_deposits(
     session: Session, user_id: str, cursor: str | None, client_deposit_key: str | None
 ) -> schemas.DepositList:
-    statement = select(Deposit).where(Deposit.user_id == user_id)
-    if client_deposit_key is not None:
-        statement = statement.where(Deposit.client_deposit_key == client_deposit_key)
-    deposits, next_cursor = fetch_page(session, Deposit, statement, cursor)
+    query = _DEPOSITS if client_deposit_key is None else _DEPOSITS_BY_KEY
+    deposits, next_cursor = query.fetch_page(
+        session, cursor, user_id=user_id, key=client_deposit_key
+    )
     return schemas.DepositList(
         items=[_serialize_deposit(deposit) for deposit in deposits], next_cursor=next_cursor
     )
