@@ -3,6 +3,7 @@ import which from 'which';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
 
 export default defineConfig({
   fullyParallel: true,
@@ -15,7 +16,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     deviceScaleFactor: 2,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath },
     screenshot: 'only-on-failure',
   },
   projects: [
@@ -23,5 +24,17 @@ export default defineConfig({
     { name: 'en-390', testDir: 'e2e/screens', use: { locale: 'en', viewport: LARGE_PHONE } },
     { name: 'de-320', testDir: 'e2e/screens', use: { locale: 'de', viewport: SMALL_PHONE } },
     { name: 'tr-320', testDir: 'e2e/screens', use: { locale: 'tr', viewport: SMALL_PHONE } },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      workers: 1,
+      timeout: 180_000,
+      use: {
+        locale: 'en',
+        viewport: LARGE_PHONE,
+        // A phone sends no CORS preflight, which would add a round trip to each request.
+        launchOptions: { executablePath, args: ['--disable-web-security'] },
+      },
+    },
   ],
 });
