@@ -58,6 +58,7 @@ def known_values(server, headers):
         "planId": order["planId"],
         "expectedAmountMinor": order["amountMinor"],
         "paymentToken": "tok_approve",
+        "amountMinor": 1000,
         "email": "ali@example.com",
     }
 
