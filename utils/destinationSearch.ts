@@ -101,5 +101,8 @@ export function searchDestinations(index: SearchIndex, typedQuery: string): Sear
     const country = matches.find(({ id }) => region.countryCodes.includes(id));
     return country && !matches.includes(region) ? [{ region, country }] : [];
   });
+  coveringRegions.sort(
+    (left, right) => matches.indexOf(left.country) - matches.indexOf(right.country),
+  );
   return { matches, coveringRegions };
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Esim, Plan, TripQuote, TripQuotes, TripSegment } from '../types/models';
+import type { Esim, EsimPlan, TripQuote, TripQuotes, TripSegment } from '../types/models';
 
 export const MAX_SEGMENT_COUNT = 20;
 export const MAX_SEGMENT_DAYS = 365;
@@ -13,7 +13,11 @@ export type UsageLevel = keyof typeof DAILY_USAGE_MB;
 export interface TripOption {
   kind: 'singleEsim' | 'perCountry';
   quote: TripQuote;
-  /** How much less it costs than the other option; 0 unless it is the cheaper of two. */
+  /** For each plan of `quote`, the id of the eSIM that holds it, or null if it is not bought. */
+  esimIds: (string | null)[];
+  /** The price of the plans that are not bought yet. */
+  remainingMinor: number;
+  /** How much less is left to pay than for the other option; 0 unless it is the cheaper of two. */
   savingMinor: number;
 }
 
@@ -36,35 +40,47 @@ export function describeTrip(segments: readonly TripSegment[], t: TFunction): st
   return `${countries} · ${t('common.days', { count: sumDays(segments) })}`;
 }
 
-/** Returns the options cheapest first. For one country, both quotes are the same plan. */
-export function listTripOptions({ singleEsimQuote, perCountryQuote }: TripQuotes): TripOption[] {
-  const options: Omit<TripOption, 'savingMinor'>[] = [];
-  if (singleEsimQuote) options.push({ kind: 'singleEsim', quote: singleEsimQuote });
-  if (perCountryQuote && (perCountryQuote.plans.length > 1 || !singleEsimQuote)) {
-    options.push({ kind: 'perCountry', quote: perCountryQuote });
-  }
-  const highestTotalMinor = Math.max(...options.map(({ quote }) => quote.totalMinor));
-  return options
-    .map((option) => ({ ...option, savingMinor: highestTotalMinor - option.quote.totalMinor }))
-    .sort((left, right) => right.savingMinor - left.savingMinor);
-}
-
-/**
- * Returns, for each of `plans`, the id of the eSIM that holds it, or null if it is not bought.
- * A plan that started before `plannedAt` belongs to an earlier trip. Each purchase counts once.
- */
-export function findPurchases(
-  plans: readonly Plan[],
-  esims: readonly Esim[],
-  plannedAt: number,
-): (string | null)[] {
-  const unmatchedPurchases = esims
+/** A plan that started before `plannedAt` belongs to an earlier trip. */
+export function listTripPurchases(esims: readonly Esim[], plannedAt: number): EsimPlan[] {
+  return esims
     .filter(({ state }) => state !== 'failed')
     .flatMap((esim) => esim.plans)
     .filter(({ startsAt }) => startsAt === null || Date.parse(startsAt) >= plannedAt);
-  return plans.map((plan) => {
+}
+
+/** Each purchase counts once, because two countries can need the same regional plan. */
+function matchPurchases(
+  quote: TripQuote,
+  purchases: readonly EsimPlan[],
+): Pick<TripOption, 'quote' | 'esimIds' | 'remainingMinor'> {
+  const unmatchedPurchases = [...purchases];
+  const esimIds = quote.plans.map((plan) => {
     const index = unmatchedPurchases.findIndex(({ planId }) => planId === plan.id);
     const [purchase] = index < 0 ? [] : unmatchedPurchases.splice(index, 1);
     return purchase?.esimId ?? null;
   });
+  const remainingMinor = quote.plans
+    .filter((_, index) => esimIds[index] === null)
+    .reduce((total, { priceMinor }) => total + priceMinor, 0);
+  return { quote, esimIds, remainingMinor };
+}
+
+/**
+ * Returns the options with the least left to pay first, so that a partly bought option is not
+ * passed over for one that only looks cheaper. For one country, both quotes are the same plan.
+ */
+export function listTripOptions(
+  { singleEsimQuote, perCountryQuote }: TripQuotes,
+  purchases: readonly EsimPlan[],
+): TripOption[] {
+  const options: Omit<TripOption, 'savingMinor'>[] = [];
+  if (singleEsimQuote)
+    options.push({ kind: 'singleEsim', ...matchPurchases(singleEsimQuote, purchases) });
+  if (perCountryQuote && (perCountryQuote.plans.length > 1 || !singleEsimQuote)) {
+    options.push({ kind: 'perCountry', ...matchPurchases(perCountryQuote, purchases) });
+  }
+  const highestMinor = Math.max(...options.map(({ remainingMinor }) => remainingMinor));
+  return options
+    .map((option) => ({ ...option, savingMinor: highestMinor - option.remainingMinor }))
+    .sort((left, right) => left.remainingMinor - right.remainingMinor);
 }

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthIntro } from '../../components/auth/AuthIntro';
+import { CoverFan } from '../../components/destination/CoverFan';
 import { Button, ErrorNotice, Screen, TextField } from '../../components/ui';
 import { useRequestCode } from '../../hooks/useSignIn';
 import { useAppSelector } from '../../hooks/useStore';
@@ -58,7 +59,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       }
     >
       <AuthIntro
-        icon="person-outline"
+        illustration={<CoverFan />}
         title={t('auth.signIn.title')}
         message={t('auth.signIn.intro')}
       />

@@ -5,7 +5,7 @@ import { toast } from 'sonner-native';
 
 import { AuthIntro } from '../../components/auth/AuthIntro';
 import { CodeField } from '../../components/auth/CodeField';
-import { Button, ErrorNotice, Screen, Text } from '../../components/ui';
+import { Button, ErrorNotice, IconIllustration, Screen, Text } from '../../components/ui';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import { getErrorCode } from '../../services/api/ApiError';
@@ -68,11 +68,13 @@ export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'
       }
     >
       <AuthIntro
-        icon="mail-open-outline"
+        illustration={<IconIllustration icon="mail-open-outline" />}
         title={t('auth.verify.title')}
         message={t('auth.verify.intro')}
       >
-        <Text weight="semibold">{email}</Text>
+        <Text weight="semibold" className="text-center">
+          {email}
+        </Text>
       </AuthIntro>
       <CodeField
         code={code}

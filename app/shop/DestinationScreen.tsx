@@ -22,6 +22,13 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Plan } from '../../types/models';
 import type { ScreenProps } from '../../types/navigation';
 
+/** At the title's size, a longer word would break in the middle on a small phone. */
+const MAX_TITLE_WORD_LENGTH = 12;
+
+function hasLongWord(name: string): boolean {
+  return name.split(/[ -]/).some((word) => word.length > MAX_TITLE_WORD_LENGTH);
+}
+
 export function DestinationScreen({ navigation, route }: ScreenProps<'Destination'>): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
@@ -31,11 +38,12 @@ export function DestinationScreen({ navigation, route }: ScreenProps<'Destinatio
   const esim = useEsims().data?.find(({ id }) => id === esimId);
   const name = (destination ?? esim?.destination)?.name[locale];
   const isTopUp = esimId !== undefined;
+  const isTopUpRefused = esim?.canTopUp === false;
 
   function renderPlans(plans: Plan[]): ReactElement {
     if (plans.length === 0) return <NoPlansOnSale onRetry={plansQuery.refetch} />;
     const offeredPlans = isTopUp ? plans.filter((plan) => plan.topUpCompatible) : plans;
-    if (offeredPlans.length === 0 || esim?.canTopUp === false) {
+    if (offeredPlans.length === 0 || isTopUpRefused) {
       return (
         <EmptyState
           illustration={<IconIllustration icon="add-circle-outline" />}
@@ -65,12 +73,19 @@ export function DestinationScreen({ navigation, route }: ScreenProps<'Destinatio
         <View className="gap-1.5">
           <View className="flex-row items-center gap-3">
             <DestinationFlag destinationId={destinationId} size={36} />
-            <Text variant="title" role="heading" maxFontSizeMultiplier={1.15} className="flex-1">
+            <Text
+              variant={hasLongWord(name) ? 'heading' : 'title'}
+              role="heading"
+              maxFontSizeMultiplier={1.15}
+              className="flex-1"
+            >
               {name}
             </Text>
           </View>
           <Text color="muted">
-            {t(isTopUp ? 'shop.destination.topUpTerms' : 'shop.destination.terms')}
+            {t(
+              isTopUp && !isTopUpRefused ? 'shop.destination.topUpTerms' : 'shop.destination.terms',
+            )}
           </Text>
         </View>
       )}

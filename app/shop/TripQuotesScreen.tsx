@@ -13,15 +13,19 @@ import {
   Screen,
 } from '../../components/ui';
 import { useDestinationNames } from '../../hooks/useDestinationCatalog';
+import { useEsims } from '../../hooks/useEsims';
+import { useAppSelector } from '../../hooks/useStore';
 import { useTripQuotes } from '../../hooks/useTripQuotes';
 import type { TripQuotes } from '../../types/models';
 import type { ScreenProps } from '../../types/navigation';
-import { listTripOptions } from '../../utils/trip';
+import { listTripOptions, listTripPurchases } from '../../utils/trip';
 
 export function TripQuotesScreen({ navigation }: ScreenProps<'TripQuotes'>): ReactElement {
   const { t } = useTranslation();
   const getName = useDestinationNames();
   const query = useTripQuotes();
+  const { data: esims = [] } = useEsims();
+  const plannedAt = useAppSelector((state) => state.trip.plannedAt);
 
   function renderQuotes(quotes: TripQuotes): ReactElement {
     if (quotes.uncoveredCountryCodes.length > 0) {
@@ -39,8 +43,13 @@ export function TripQuotesScreen({ navigation }: ScreenProps<'TripQuotes'>): Rea
     return (
       <>
         <TripSummary />
-        {listTripOptions(quotes).map((option) => (
-          <TripOptionCard key={option.kind} option={option} currency={quotes.currency} />
+        {listTripOptions(quotes, listTripPurchases(esims, plannedAt)).map((option, index) => (
+          <TripOptionCard
+            key={option.kind}
+            option={option}
+            currency={quotes.currency}
+            isRecommended={index === 0}
+          />
         ))}
         {!quotes.singleEsimQuote && (
           <Notice icon="information-circle-outline" text={t('trips.quotes.noSingleEsim')} />

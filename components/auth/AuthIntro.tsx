@@ -1,25 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { IconCircle, Text, type IconName } from '../ui';
+import { Text } from '../ui';
+
+/** On a shorter screen, the illustration would push the first field under the keyboard. */
+const MIN_ILLUSTRATED_HEIGHT = 780;
 
 interface AuthIntroProps {
-  icon: IconName;
+  illustration: ReactNode;
   title: string;
   message: string;
   children?: ReactNode;
 }
 
-export function AuthIntro({ icon, title, message, children }: AuthIntroProps): ReactElement {
+export function AuthIntro({
+  illustration,
+  title,
+  message,
+  children,
+}: AuthIntroProps): ReactElement {
+  const { height } = useWindowDimensions();
   return (
-    <View className="gap-1 pb-2">
-      <View className="flex-row items-center gap-3 pb-1">
-        <IconCircle name={icon} tone="brand" size={52} />
-        <Text variant="headline" role="heading" className="flex-1">
-          {title}
-        </Text>
-      </View>
-      <Text color="muted">{message}</Text>
+    <View className="items-center gap-1 pb-2">
+      {height >= MIN_ILLUSTRATED_HEIGHT && <View className="w-56 pb-1">{illustration}</View>}
+      <Text variant="headline" role="heading" className="text-center">
+        {title}
+      </Text>
+      <Text color="muted" className="text-center">
+        {message}
+      </Text>
       {children}
     </View>
   );

@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Destination } from '../../types/models';
 import { DestinationCover } from '../destination/DestinationCover';
 import { DestinationFlag } from '../destination/DestinationFlag';
-import { Badge, Text, Touchable } from '../ui';
+import { Text, Touchable } from '../ui';
 
 interface CoverCardProps {
   destination: Destination;
@@ -23,23 +23,27 @@ interface CoverCardsProps {
 function CoverCard({ destination, widthClass, onSelect }: CoverCardProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
+  const isCountry = destination.kind === 'country';
   return (
     <Touchable onPress={() => onSelect(destination)} className={widthClass}>
       <DestinationCover
         destinationId={destination.id}
         style={{ aspectRatio: 1.05, borderRadius: 16 }}
       >
-        <View className="m-2.5 self-start">
-          {destination.kind === 'country' ? (
+        {isCountry && (
+          <View className="m-2.5">
             <DestinationFlag destinationId={destination.id} size={28} />
-          ) : (
-            <Badge label={t('common.countries', { count: destination.countryCodes.length })} />
-          )}
-        </View>
+          </View>
+        )}
       </DestinationCover>
       <Text weight="semibold" className="mt-2">
         {destination.name[locale]}
       </Text>
+      {!isCountry && (
+        <Text variant="detail" color="muted">
+          {t('common.countries', { count: destination.countryCodes.length })}
+        </Text>
+      )}
       <LowestPrice destination={destination} />
     </Touchable>
   );

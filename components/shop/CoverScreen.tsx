@@ -12,7 +12,7 @@ import { DestinationCover } from '../destination/DestinationCover';
 import { IconButton, Text } from '../ui';
 
 /** Heights below the top safe area. */
-const COVER_HEIGHT = 204;
+const COVER_HEIGHT = 220;
 const HEADER_HEIGHT = 60;
 const SHEET_OVERLAP = 24;
 const COLLAPSE_OFFSET = COVER_HEIGHT - SHEET_OVERLAP - HEADER_HEIGHT;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Plan } from '../../types/models';
 import { Badge, Card, Icon, Text, type IconName } from '../ui';
 
@@ -27,6 +28,7 @@ function PlanFact({ icon, text, children }: PlanFactProps): ReactElement {
 export function PlanCard({ plan, onPress }: { plan: Plan; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatAllowance, formatData, formatMoney, formatNumber } = useFormat();
+  const isNarrow = useIsNarrowScreen();
   const { currency, fullSpeedMBPerDay, pricePerGBMinor, throttledKbps } = plan;
   const unitPrice =
     pricePerGBMinor === null
@@ -50,7 +52,9 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress(): void }): Re
         <Text variant="heading">{formatMoney(plan.priceMinor, currency)}</Text>
       </View>
       <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1.5">
+        <View
+          className={`flex-1 gap-x-3 gap-y-1.5 ${isNarrow ? 'flex-col' : 'flex-row flex-wrap'}`}
+        >
           <PlanFact icon="calendar-outline" text={t('common.days', { count: plan.validityDays })} />
           <PlanFact
             icon={plan.allowsHotspot ? 'wifi-outline' : 'ban-outline'}

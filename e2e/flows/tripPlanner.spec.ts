@@ -20,7 +20,7 @@ test('a guest plans a trip, buys the single eSIM and finds it marked as bought',
   await expect(app.getText(/^Cheaper by/)).toBeVisible();
 
   const singleEsimOption = page.getByTestId('trip-option-singleEsim');
-  await singleEsimOption.getByRole('button', { name: /^Europe/ }).click();
+  await singleEsimOption.getByRole('button', { name: 'Buy Europe plan' }).click();
   await getPayButton({ page, t }).click();
   await completeSignIn({ page, server, t });
   await payByCard({ page, t });

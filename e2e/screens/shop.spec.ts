@@ -40,8 +40,8 @@ test('destination', async ({ app, page, t, captureScreen }) => {
   await expect(page.getByTestId('plan-TR-UNL-1D')).toBeVisible();
   await captureScreen('destination-unlimited');
 
-  await app.restart('/destinations/VC');
-  await expect(page.getByTestId('plan-VC-1GB-7D')).toBeVisible();
+  await app.restart('/destinations/CF');
+  await expect(page.getByTestId('plan-CF-1GB-7D')).toBeVisible();
   await captureScreen('destination-long-name');
 
   await app.restart('/destinations/europe');

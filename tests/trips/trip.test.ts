@@ -1,5 +1,5 @@
 import { countryAdded, durationChanged, tripSlice } from '../../store/trip';
-import { findPurchases, listTripOptions } from '../../utils/trip';
+import { listTripOptions, listTripPurchases } from '../../utils/trip';
 import { buildEsim, buildEsimPlan, buildPlan } from '../support/factories';
 import { buildTrip, buildTripQuote, buildTripQuotes } from '../support/shopFactories';
 
@@ -31,7 +31,7 @@ describe('listTripOptions', () => {
   ])('orders a single eSIM for %i against 1100 per country', (priceMinor, expected) => {
     const quotes = buildTripQuotes({ singleEsimQuote: buildTripQuote({ europe: priceMinor }) });
 
-    expect(listTripOptions(quotes).map(({ kind, savingMinor }) => [kind, savingMinor])).toEqual(
+    expect(listTripOptions(quotes, []).map(({ kind, savingMinor }) => [kind, savingMinor])).toEqual(
       expected,
     );
   });
@@ -40,33 +40,46 @@ describe('listTripOptions', () => {
     const quote = buildTripQuote({ IT: 500 });
 
     expect(
-      listTripOptions(buildTripQuotes({ singleEsimQuote: quote, perCountryQuote: quote })),
+      listTripOptions(buildTripQuotes({ singleEsimQuote: quote, perCountryQuote: quote }), []),
     ).toHaveLength(1);
   });
-});
 
-describe('findPurchases', () => {
-  test.each([
-    ['has not started', null, 'esim-1'],
-    ['started during the trip', '2027-03-05T00:00:00Z', 'esim-1'],
-    ['started before the trip was planned', '2027-02-01T00:00:00Z', null],
-  ])('with a plan that %s', (_, startsAt, expectedEsimId) => {
-    const esim = buildEsim({ plans: [buildEsimPlan({ startsAt })] });
-
-    expect(findPurchases([buildPlan()], [esim], PLANNED_AT)).toEqual([expectedEsimId]);
-  });
-
-  test('ignores a refunded eSIM', () => {
-    expect(findPurchases([buildPlan()], [buildEsim({ state: 'failed' })], PLANNED_AT)).toEqual([
-      null,
+  test('prefers a partly bought option when less of it is left to pay', () => {
+    const [firstOption] = listTripOptions(buildTripQuotes(), [
+      buildEsimPlan({ planId: 'IT-1GB-7D' }),
     ]);
+
+    expect(firstOption).toMatchObject({
+      kind: 'perCountry',
+      remainingMinor: 600,
+      savingMinor: 300,
+    });
   });
 
   test('counts one purchase once when two countries need the same plan', () => {
-    expect(findPurchases([buildPlan(), buildPlan()], [buildEsim()], PLANNED_AT)).toEqual([
-      'esim-1',
-      null,
+    const perCountryQuote = { plans: [buildPlan(), buildPlan()], totalMinor: 900 };
+
+    const [option] = listTripOptions(buildTripQuotes({ singleEsimQuote: null, perCountryQuote }), [
+      buildEsimPlan(),
     ]);
+
+    expect(option?.esimIds).toEqual(['esim-1', null]);
+  });
+});
+
+describe('listTripPurchases', () => {
+  test.each([
+    ['has not started', null, 1],
+    ['started during the trip', '2027-03-05T00:00:00Z', 1],
+    ['started before the trip was planned', '2027-02-01T00:00:00Z', 0],
+  ])('with a plan that %s', (_, startsAt, expectedCount) => {
+    const esim = buildEsim({ plans: [buildEsimPlan({ startsAt })] });
+
+    expect(listTripPurchases([esim], PLANNED_AT)).toHaveLength(expectedCount);
+  });
+
+  test('ignores a refunded eSIM', () => {
+    expect(listTripPurchases([buildEsim({ state: 'failed' })], PLANNED_AT)).toEqual([]);
   });
 });
 
