@@ -1,6 +1,6 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { DestinationRow } from './DestinationRow';
 import { GUTTER } from '../../constants/theme';
@@ -30,6 +30,11 @@ export function DestinationList({
 }: DestinationListProps): ReactElement {
   const listRef = useRef<FlashListRef<DestinationListItem>>(null);
   const refreshProps = usePullToRefresh(onRefresh);
+  // A link or a notification can start the app with this screen hidden beneath another one.
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -38,7 +43,7 @@ export function DestinationList({
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={hasBeenFocused ? items : []}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.destination.id)}
       getItemType={(item) => typeof item}
       renderItem={({ item }) =>

@@ -44,7 +44,10 @@ test('destination', async ({ app, page, t, captureScreen }) => {
   await expect(page.getByTestId('plan-CF-1GB-7D')).toBeVisible();
   await captureScreen('destination-long-name');
 
-  await app.restart('/destinations/europe');
+});
+
+test('destination for a region', async ({ app, page, t, captureScreen }) => {
+  await app.launch('/destinations/europe');
   await expect(page.getByTestId('plan-europe-1GB-7D')).toBeVisible();
   await captureScreen('destination-region');
 
