@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -22,6 +22,7 @@ export function cachePaymentRecord(queryClient: QueryClient, record: PaymentReco
 /** The effects of showing `record` on a status screen. */
 export function useShownPaymentRecord(record: PaymentRecord): void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
   const clientKey = getClientKey(record);
@@ -32,10 +33,12 @@ export function useShownPaymentRecord(record: PaymentRecord): void {
   );
 
   useEffect(() => {
+    // A covered or closing screen still polls, but the user does not see its outcome.
+    if (!isFocused) return;
     // Going back must not lead to a Pay button for what has just been paid.
     if (outcome === 'charged') removeForm();
     if (outcome !== 'pending') dispatch(clientKeyReleased(clientKey));
-  }, [clientKey, outcome, dispatch]);
+  }, [clientKey, outcome, isFocused, dispatch]);
 
   useEffect(() => {
     if (isSettled) void invalidatePrivateQueries(queryClient);

@@ -72,7 +72,6 @@ for (const [answer, title] of [
     );
     await bankPage.getByRole('button', { name: answer }).click({ noWaitAfter: true });
     await response;
-    await bankPage.close();
 
     await expect(app.getText(title)).toBeVisible();
   });

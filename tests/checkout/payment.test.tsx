@@ -189,6 +189,18 @@ test('Retry payment returns to Checkout with the card kept', async () => {
   expect(screen.getByText('Visa ending 0119')).toBeOnTheScreen();
 });
 
+test('an outcome that arrives on a covered screen is shown at the next start', async () => {
+  const { restartApp } = await renderCheckout();
+  await payByCard('timeout');
+  await pressControl('button', 'Contact support');
+  paymentApi.updateRecords({ status: 'completed' });
+  await advanceTime(500);
+
+  await restartApp('');
+
+  expect(screen.getByText(READY_TITLE)).toBeOnTheScreen();
+});
+
 test('Checkout leaves the stack once a pending payment is charged', async () => {
   await renderCheckout();
   await payByCard('timeout');

@@ -1,14 +1,7 @@
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
-
 import type { EsimList } from '../../../types/models';
 import { openCheckout, payByCard } from '../../support/checkoutSteps';
 import { expect, test } from '../../support/fixtures';
-
-function decodeQrCode(screenshot: Buffer) {
-  const { data, width, height } = PNG.sync.read(screenshot);
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data;
-}
+import { readQrCode } from '../../support/qrCode';
 
 test('check 4: a card purchase delivers a QR code on screen and by email', async ({
   app,
@@ -25,7 +18,7 @@ test('check 4: a card purchase delivers a QR code on screen and by email', async
   await expect(page.getByRole('img', { name: 'Ready: done' })).toBeVisible();
   await expect(page.getByTestId('qr-code')).toBeVisible();
   const [esim] = (await server.get<EsimList>('/esims', account)).items;
-  expect(decodeQrCode(await page.screenshot())).toBe(esim!.qrPayload);
+  expect(await readQrCode(page)).toBe(esim!.qrPayload);
   await expect
     .poll(async () => (await server.getEmails(account.user.email))[0]?.text)
     .toContain(esim!.activationCode);
