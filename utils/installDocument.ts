@@ -21,8 +21,8 @@ export interface InstallDocument {
 const CODE_NAMES = ['smdpAddress', 'activationCode', 'qrPayload'] as const;
 
 const STYLES = `
-  body { margin: 40px; font: 15px/1.4 -apple-system, Roboto, sans-serif; color: ${colors.content}; }
-  h1 { margin: 16px 0 4px; font-size: 28px; color: ${colors.action}; }
+  body { margin: 32px 40px; font: 13px/1.4 -apple-system, Roboto, sans-serif; color: ${colors.content}; }
+  h1 { margin: 12px 0 4px; font-size: 24px; color: ${colors.action}; }
   header { font-size: 20px; font-weight: 600; color: ${colors.brand}; }
   svg { display: block; margin: 8px auto; }
   p { margin: 0; }
@@ -66,7 +66,7 @@ export function renderInstallText({ title, subtitle, codes, notes }: InstallDocu
 }
 
 export async function renderInstallHtml(document: InstallDocument): Promise<string> {
-  const qrCodeSvg = await QRCode.toString(document.qrPayload, { type: 'svg', width: 260 });
+  const qrCodeSvg = await QRCode.toString(document.qrPayload, { type: 'svg', width: 240 });
   const codes = document.codes.map(
     ({ name, value }) => `<dt>${escape(name)}</dt><dd>${escape(value)}</dd>`,
   );

@@ -26,14 +26,14 @@ export function EsimCard({ esim, onPress }: EsimCardProps): ReactElement {
       <EsimHeader esim={esim} />
       {isDelivered(esim) && (
         <>
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-0.5">
-            <View className="max-w-full flex-row flex-wrap items-baseline gap-x-1.5">
+          <View className="flex-row items-baseline gap-x-2 pt-0.5">
+            <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
               <Text variant="heading">{usage.value}</Text>
               <Text variant="detail" color="muted">
                 {usage.caption}
               </Text>
             </View>
-            <Text variant="detail" weight="medium">
+            <Text variant="detail" weight="medium" className="max-w-[55%] text-right">
               {describeValidity(esim, t, format)}
             </Text>
           </View>

@@ -8,6 +8,8 @@ interface ChipTabsProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange(value: Value): void;
+  /** Spreads the chips over the row, with less padding on a narrow screen. */
+  isFullWidth?: boolean;
 }
 
 /** A row of pill filters, of which at most one is selected. */
@@ -15,7 +17,9 @@ export function ChipTabs<Value extends string | number>({
   options,
   value,
   onChange,
+  isFullWidth = false,
 }: ChipTabsProps<Value>): ReactElement {
+  const widthClass = isFullWidth ? 'grow items-center px-3' : 'px-5';
   return (
     <View role="tablist" className="flex-row flex-wrap gap-2">
       {options.map((option) => {
@@ -27,7 +31,7 @@ export function ChipTabs<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 justify-center rounded-full border px-5 ${colorClass}`}
+            className={`min-h-11 justify-center rounded-full border ${widthClass} ${colorClass}`}
           >
             <Text weight="medium" color={isSelected ? 'inverse' : 'muted'}>
               {option.label}

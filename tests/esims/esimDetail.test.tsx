@@ -33,7 +33,7 @@ test('the forecast mentions a top-up that is already queued', async () => {
   const esim = buildActiveEsim({ forecastDepletionAt: getRelativeTime(2 * DAY_MS) });
   const topUp = buildEsimPlan({ id: 'top-up', state: 'queued' });
   await openDetail({ ...esim, plans: [...esim.plans, topUp] });
-  expect(screen.getByText('Then your top-up takes over.')).toBeVisible();
+  expect(screen.getByText('Then your top-up takes over')).toBeVisible();
 });
 
 test('an expired eSIM offers a new plan instead of a top-up', async () => {

@@ -18,7 +18,7 @@ export function StateNotice({ esim }: { esim: Esim }): ReactElement | null {
     return <Notice icon="checkmark-circle-outline" text={t('esims.detail.installed')} />;
   }
   if (esim.state === 'ready') {
-    return <Notice icon="airplane-outline" text={t('esims.detail.notStarted')} />;
+    return <Notice icon="airplane-outline" text={t('checkout.start.abroad')} />;
   }
   if (esim.state === 'depleted') {
     return <Notice tone="danger" icon="alert-circle-outline" text={t('esims.detail.depleted')} />;

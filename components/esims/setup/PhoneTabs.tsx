@@ -10,6 +10,7 @@ export function PhoneTabs({ selection }: { selection: PhoneFamilySelection }): R
   return (
     <>
       <ChipTabs
+        isFullWidth
         options={selection.families.map((value) => ({ value, label: PHONE_NAMES[value] }))}
         value={selection.selectedFamily}
         onChange={selection.selectFamily}
