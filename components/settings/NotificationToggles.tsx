@@ -37,7 +37,8 @@ function ToggleRow({ setting, icon, user, disabled }: ToggleRowProps): ReactElem
       leading={<IconCircle name={icon} />}
       trailing={
         <Switch
-          aria-label={label}
+          // Switch does not pass `aria-label` to the native view.
+          accessibilityLabel={label}
           value={pendingValue ?? user[setting]}
           onValueChange={saveValue}
           disabled={disabled}

@@ -30,6 +30,7 @@ export function TripOptionCard({
   const { kind, quote, esimIds, remainingMinor, savingMinor } = option;
   const countryCodes = kind === 'perCountry' ? listCountryCodes(segments) : [];
   const nextPlan = quote.plans.find((_, index) => esimIds[index] === null);
+  const isPartlyBought = remainingMinor > 0 && remainingMinor < quote.totalMinor;
 
   function openPlan({ id, destinationId }: Plan, esimId: string | null): void {
     if (esimId) navigation.navigate('EsimDetail', { esimId });
@@ -66,12 +67,14 @@ export function TripOptionCard({
       <DashedRule />
       <View className="flex-row items-center justify-between pt-2">
         <Text color="muted">{t('trips.quotes.total')}</Text>
-        <Text variant="heading">{formatMoney(quote.totalMinor, currency)}</Text>
+        <Text variant={isPartlyBought ? 'body' : 'heading'}>
+          {formatMoney(quote.totalMinor, currency)}
+        </Text>
       </View>
-      {nextPlan && remainingMinor < quote.totalMinor && (
+      {isPartlyBought && (
         <View className="flex-row items-center justify-between">
           <Text color="muted">{t('trips.quotes.remaining')}</Text>
-          <Text weight="semibold">{formatMoney(remainingMinor, currency)}</Text>
+          <Text variant="heading">{formatMoney(remainingMinor, currency)}</Text>
         </View>
       )}
       {nextPlan && (
