@@ -13,6 +13,9 @@ def normalize_email(typed_email: str) -> str:
         )
     except EmailNotValidError as error:
         raise ApiError(ErrorCode.INVALID_EMAIL, f"email is invalid: {error}") from None
+    if "=?" in address.local_part:
+        # The email package would decode it as an RFC 2047 encoded word and change the recipient.
+        raise ApiError(ErrorCode.INVALID_EMAIL, 'email must not contain "=?"')
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

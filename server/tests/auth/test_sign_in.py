@@ -59,6 +59,13 @@ def test_invalid_email_is_refused(server, email):
     assert get_error(post_code_request(server, email)) == (422, "invalid_email")
 
 
+@pytest.mark.parametrize("local_part", ["=?utf-8?q?other?=", "=?utf-8?q?a=0Ab?="])
+def test_email_that_looks_like_an_encoded_word_is_refused(server, local_part):
+    response = post_code_request(server, f"{local_part}@example.com")
+
+    assert get_error(response) == (422, "invalid_email")
+
+
 def test_overlong_email_is_refused(server):
     response = post_code_request(server, f"{'a' * 250}@example.com")
 
