@@ -2,23 +2,28 @@ import io
 from email import message_from_bytes, policy
 
 import pytest
-import segno
+import zxingcpp
+from PIL import Image
 
-from landfall.emails.rendering import QR_PIXELS_PER_MODULE
 from tests.emails.helpers import find_part
 from tests.esims.helpers import PurchasedEsim
 from tests.users import sign_in
 
 
+def test_qr_code_of_the_ready_email_decodes_to_the_payload(server, headers, mailer):
+    qr_payload = PurchasedEsim(server, headers).fetch()["qrPayload"]
+
+    image = Image.open(io.BytesIO(find_part(mailer.emails[0], "image/png").get_content()))
+
+    assert [barcode.text for barcode in zxingcpp.read_barcodes(image)] == [qr_payload]
+
+
 def test_ready_email_shows_the_qr_code_inline(server, headers, mailer):
-    qr_code = segno.make_qr(PurchasedEsim(server, headers).fetch()["qrPayload"], error="m")
-    expected_image = io.BytesIO()
-    qr_code.save(expected_image, kind="png", scale=QR_PIXELS_PER_MODULE)
+    PurchasedEsim(server, headers)
 
     [email] = mailer.emails
-    image = find_part(email, "image/png")
-    assert image.get_content() == expected_image.getvalue()
-    assert f'src="cid:{image["Content-ID"].strip("<>")}"' in email.html
+    content_id = find_part(email, "image/png")["Content-ID"].strip("<>")
+    assert f'src="cid:{content_id}"' in email.html
 
 
 @pytest.mark.parametrize("field", ["smdpAddress", "activationCode", "qrPayload"])
