@@ -34,6 +34,8 @@ class EsimPlan(Base):
 
     starts_at: Mapped[datetime | None]
     ends_at: Mapped[datetime | None]
+    # The time of the earliest snapshot above 0.
+    first_used_at: Mapped[datetime | None]
     depleted_at: Mapped[datetime | None]
     # A refunded plan stays in the table, so that the plans behind it keep their start times.
     removed_at: Mapped[datetime | None]

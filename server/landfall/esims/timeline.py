@@ -13,7 +13,7 @@ _STATES_FOR_TOP_UP = {EsimState.READY, EsimState.INSTALLED, EsimState.ACTIVE, Es
 
 
 def schedule_plans(esim: Esim) -> None:
-    """Recompute the plans' times. Call it when a plan is added, used up or removed."""
+    """Recompute the plans' times. Call it when a plan is added, used or removed."""
     if esim.first_connected_at is None:
         return
     next_start = esim.first_connected_at
@@ -22,8 +22,10 @@ def schedule_plans(esim: Esim) -> None:
         starts_at = max(next_start, plan.created_at) if is_top_up else next_start
         ends_at = starts_at + timedelta(days=plan.validity_days)
         plan.starts_at, plan.ends_at = starts_at, ends_at
-        finished_at = min(time for time in (ends_at, plan.depleted_at, plan.removed_at) if time)
-        next_start = max(next_start, finished_at)
+        # Usage of a later plan proves that this one has ended, even if its last snapshot is short.
+        later_usage_times = [later.first_used_at for later in esim.plans[plan.queue_index + 1 :]]
+        end_times = [ends_at, plan.depleted_at, plan.removed_at, *later_usage_times]
+        next_start = max(next_start, min(time for time in end_times if time))
     esim.service_ends_at = esim.remaining_plans[-1].ends_at
 
 

@@ -25,8 +25,9 @@ def apply_usage_events(session: Session, events: Sequence[UsageEvent], now: date
     order_ids = {event.order_id for event in events}
     _lock_owners(session, order_ids)
     targets = {
-        (esim.iccid, plan.order_id): (esim, plan)
+        (_strip_padding(esim.iccid), plan.order_id): (esim, plan)
         for esim in find_esims_by_order_ids(session, order_ids)
+        if esim.iccid is not None
         for plan in esim.remaining_plans
     }
     country_time_zones = {
@@ -37,7 +38,7 @@ def apply_usage_events(session: Session, events: Sequence[UsageEvent], now: date
 
     updated_plans: dict[EsimPlan, Esim] = {}
     for event in sorted(events, key=lambda event: event.measured_at):
-        target = targets.get((event.iccid, event.order_id))
+        target = targets.get((_strip_padding(event.iccid), event.order_id))
         if target is None:
             logger.warning("Skipped a usage event: no plan matches order %s", event.order_id)
             continue
@@ -49,6 +50,11 @@ def apply_usage_events(session: Session, events: Sequence[UsageEvent], now: date
     for plan, esim in updated_plans.items():
         schedule_plans(esim)
         notify_if_data_is_low(session, esim, plan, now)
+
+
+def _strip_padding(iccid: str) -> str:
+    """Some of a provider's systems pad an ICCID to 20 digits with F, and others do not."""
+    return iccid.rstrip("Ff")
 
 
 def _lock_owners(session: Session, order_ids: Collection[str]) -> None:
@@ -92,5 +98,7 @@ def _record_snapshot(plan: EsimPlan, used_mb: int, measured_at: datetime, time_z
     iso_date = get_local_date(measured_at, time_zone).isoformat()
     if used_mb > plan.snapshots_by_date.get(iso_date, 0):
         plan.snapshots_by_date = {**plan.snapshots_by_date, iso_date: used_mb}
+    if used_mb > 0:
+        plan.first_used_at = min(plan.first_used_at or measured_at, measured_at)
     if plan.data_mb is not None and used_mb >= plan.data_mb:
         plan.depleted_at = min(plan.depleted_at or measured_at, measured_at)

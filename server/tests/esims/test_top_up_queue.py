@@ -115,6 +115,45 @@ def test_usage_goes_to_the_plan_of_the_order(esim):
     assert [plan["usedMB"] for plan in esim.fetch()["plans"]] == [1000, 300]
 
 
+def test_top_up_starts_when_the_network_reports_its_usage(esim, clock):
+    esim.report_usage(998)
+    top_up_order = esim.buy_top_up()
+    clock.advance(days=2)
+
+    esim.report_usage(300, orderId=top_up_order["id"])
+
+    assert esim.fetch_plan_states() == ["finished", "active"]
+    assert esim.fetch()["expiresAt"] == format_time(START_TIME + timedelta(days=2 + 30))
+
+
+def test_empty_snapshot_does_not_start_a_top_up(esim):
+    esim.connect()
+
+    esim.report_usage(0, orderId=esim.buy_top_up()["id"])
+
+    assert esim.fetch_plan_states() == ["active", "queued"]
+
+
+def test_usage_of_a_top_up_finishes_all_plans_before_it(esim):
+    esim.connect()
+    esim.buy_top_up()
+
+    esim.report_usage(300, orderId=esim.buy_top_up()["id"])
+
+    assert esim.fetch_plan_states() == ["finished", "finished", "active"]
+
+
+def test_late_depletion_event_corrects_the_start_of_a_used_top_up(esim, clock):
+    esim.connect()
+    top_up_order = esim.buy_top_up()
+    clock.advance(days=2)
+    esim.report_usage(300, orderId=top_up_order["id"])
+
+    esim.report_usage(1000, measured_at=START_TIME + timedelta(days=1))
+
+    assert esim.fetch()["plans"][1]["startsAt"] == format_time(START_TIME + timedelta(days=1))
+
+
 def test_top_up_behind_an_unlimited_plan_does_not_restore_the_speed(unlimited_esim):
     unlimited_esim.report_usage(2500)
 

@@ -53,6 +53,13 @@ def test_bad_event_does_not_reject_its_batch(esim, server, invalid_fields):
     assert fetch_used_mb(esim) == 100
 
 
+@pytest.mark.parametrize("padding", ["F", "f"])
+def test_padding_of_the_iccid_is_ignored(esim, padding):
+    esim.report_usage(100, iccid=esim.iccid + padding)
+
+    assert fetch_used_mb(esim) == 100
+
+
 def test_event_that_is_not_an_object_is_skipped(esim, server):
     post_usage_events(server, None, "text", esim.build_event(100))
 

@@ -561,6 +561,7 @@ def upgrade() -> None:
         sa.Column("validity_days", sa.Integer(), nullable=False),
         sa.Column("starts_at", sa.DateTime(), nullable=True),
         sa.Column("ends_at", sa.DateTime(), nullable=True),
+        sa.Column("first_used_at", sa.DateTime(), nullable=True),
         sa.Column("depleted_at", sa.DateTime(), nullable=True),
         sa.Column("removed_at", sa.DateTime(), nullable=True),
         sa.Column("used_mb", sa.Integer(), nullable=False),
