@@ -4,7 +4,7 @@ from typing import Annotated
 
 import typer
 
-from landfall.commands import catalog, failed_jobs, orders, support
+from landfall.commands import catalog, failed_jobs, orders, refunds, support
 from landfall.commands.runtime import report_errors
 from landfall.main import run_server
 from landfall.migrate import upgrade_database
@@ -19,6 +19,7 @@ app = typer.Typer(
 )
 app.add_typer(catalog.app, name="catalog")
 app.add_typer(orders.app, name="orders")
+app.add_typer(refunds.app, name="refunds")
 app.add_typer(support.app, name="support")
 app.add_typer(failed_jobs.app, name="jobs")
 

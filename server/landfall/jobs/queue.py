@@ -97,6 +97,12 @@ def list_failed_jobs(session: Session) -> list[Job]:
     return list(session.scalars(statement))
 
 
+def find_failed_job(session: Session, deduplication_key: str) -> Job | None:
+    return session.scalar(
+        select(Job).where(Job.deduplication_key == deduplication_key, Job.failed_at.is_not(None))
+    )
+
+
 def retry_failed_job(session: Session, job_id: str, now: datetime) -> bool:
     """Make a failed job due. Return False if no failed job has `job_id`."""
     job = session.get(Job, job_id, with_for_update=True)

@@ -17,15 +17,22 @@ from landfall.gateways.errors import GatewayUnavailableError
 from landfall.gateways.esim_provider import CancellationStatus
 from landfall.orders.job_kinds import OrderJob, cancel_order_job, enqueue_order_job
 from landfall.orders.models import Order, OrderStatus
-from landfall.orders.queries import get_owned_order, list_refundable_top_ups, lock_order
-from landfall.orders.refunds import build_refusal, send_order_refund
-from landfall.orders.transitions import fail_order
+from landfall.orders.queries import get_owned_order, lock_order
+from landfall.orders.refunds import (
+    build_refusal,
+    fail_order_with_top_ups,
+    request_refund_review,
+    send_order_refund,
+)
 from landfall.payments.refunds import RefundRefusedError
 from landfall.payments.schemas import FailureCode
 from landfall.referrals.commissions import is_commission_recoverable
-from landfall.support.requests import create_support_request
 
 RESUME_DELAY = timedelta(seconds=15)
+REVIEW_REASON = (
+    "The customer asked for the refund of an eSIM that was never installed. The order "
+    "earned a referral commission that the referrer's balance no longer covers."
+)
 
 
 async def refund_unused_esim(context: Context, user_id: str, order_id: str) -> None:
@@ -69,26 +76,8 @@ def _open_cancellation(session: Session, user_id: str, order_id: str, now: datet
         enqueue_order_job(session, OrderJob.RESUME_CANCELLATION, order.id, now + RESUME_DELAY)
     else:
         unlock_after_refusal(session, order.require_esim_id())
-        _request_review(session, order, now)
+        request_refund_review(session, order, REVIEW_REASON, now)
     return order
-
-
-def _request_review(session: Session, order: Order, now: datetime) -> None:
-    if order.has_refund_review:
-        return
-    order.has_refund_review = True
-    create_support_request(
-        session,
-        user_id=order.user_id,
-        subject="A refund needs review",
-        message=(
-            "The customer asked for the refund of an eSIM that was never installed. The order "
-            "earned a referral commission that the referrer's balance no longer covers."
-        ),
-        order_id=order.id,
-        esim_id=order.esim_id,
-        now=now,
-    )
 
 
 def _close_cancellation(
@@ -103,5 +92,4 @@ def _close_cancellation(
         unlock_after_refusal(session, order.require_esim_id())
         mark_esim_installed(session, order.require_esim_id())
     elif order.status is OrderStatus.COMPLETED:
-        for cancelled_order in (order, *list_refundable_top_ups(session, order)):
-            fail_order(session, cancelled_order, FailureCode.USER_REFUND, now)
+        fail_order_with_top_ups(session, order, FailureCode.USER_REFUND, now)

@@ -10,6 +10,7 @@ class OrderJob(StrEnum):
     RESOLVE_PAYMENT = "resolve_order_payment"
     PROVISION = "provision_order"
     ENFORCE_DEADLINE = "enforce_provisioning_deadline"
+    VERIFY_DELIVERY = "verify_delivery"
     SEND_EMAIL = "send_order_email"
     REFUND = "refund_order"
     REVOKE = "revoke_order"

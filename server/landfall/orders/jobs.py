@@ -3,7 +3,7 @@ from datetime import datetime
 from landfall.context import Context
 from landfall.jobs.worker import JobHandler
 from landfall.models import JsonObject
-from landfall.orders import provisioning
+from landfall.orders import delivery_failures, provisioning
 from landfall.orders.cancellation import cancel_esim
 from landfall.orders.checkout import ORDER_PURPOSE
 from landfall.orders.confirmation_email import send_confirmation_email
@@ -23,6 +23,10 @@ async def provision_order(context: Context, payload: JsonObject) -> datetime | N
 async def enforce_deadline(context: Context, payload: JsonObject) -> None:
     now = context.clock.now()
     await context.database.write(provisioning.enforce_deadline, payload["order_id"], now)
+
+
+async def verify_delivery(context: Context, payload: JsonObject) -> None:
+    await delivery_failures.verify_delivery(context, payload["order_id"])
 
 
 async def send_order_email(context: Context, payload: JsonObject) -> None:
@@ -45,6 +49,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     OrderJob.RESOLVE_PAYMENT: resolve_order_payment,
     OrderJob.PROVISION: provision_order,
     OrderJob.ENFORCE_DEADLINE: enforce_deadline,
+    OrderJob.VERIFY_DELIVERY: verify_delivery,
     OrderJob.SEND_EMAIL: send_order_email,
     OrderJob.REFUND: refund_order,
     OrderJob.REVOKE: revoke_order,

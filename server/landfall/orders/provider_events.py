@@ -11,6 +11,8 @@ from sqlalchemy.orm import Session
 from landfall.batches import OMIT_IF_INVALID
 from landfall.esims.lifecycle import mark_esim_installed
 from landfall.gateways.esim_provider import EsimProfile, ProviderOrder, ProviderOrderStatus
+from landfall.orders.job_kinds import OrderJob, enqueue_order_job
+from landfall.orders.models import OrderStatus
 from landfall.orders.provisioning import apply_result
 from landfall.orders.queries import lock_order
 from landfall.schemas import Identifier, Schema
@@ -50,6 +52,8 @@ def apply_provider_event(session: Session, event: ProviderEvent, now: datetime) 
     order = lock_order(session, event.order_id)
     if order is None:
         logger.warning("Skipped a provider event: order %s does not exist", event.order_id)
+    elif event.type is ProviderEventType.FAILED and order.status is OrderStatus.COMPLETED:
+        enqueue_order_job(session, OrderJob.VERIFY_DELIVERY, order.id, now)
     elif event.type is ProviderEventType.FAILED:
         apply_result(session, order.id, ProviderOrder(ProviderOrderStatus.FAILED), now)
     elif event.type is ProviderEventType.INSTALLED:

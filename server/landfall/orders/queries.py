@@ -39,10 +39,13 @@ def get_owned_order(session: Session, user_id: str, order_id: str) -> Order:
     return require_order(order, order_id)
 
 
-def list_refundable_top_ups(session: Session, first_order: Order) -> list[Order]:
+def list_refundable_top_ups(session: Session, order: Order) -> list[Order]:
+    """Return the top-ups that end together with `order`. A top-up itself has none."""
+    if order.is_top_up:
+        return []
     statement = (
         select(Order)
-        .filter_by(user_id=first_order.user_id, esim_id=first_order.esim_id, is_top_up=True)
+        .filter_by(user_id=order.user_id, esim_id=order.esim_id, is_top_up=True)
         .where(Order.status.in_(REFUNDABLE_STATUSES))
         .order_by(Order.created_at, Order.id)
     )

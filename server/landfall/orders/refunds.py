@@ -1,4 +1,4 @@
-"""Pays out the refunds of orders, and lets staff start one."""
+"""Starts the refunds of delivered orders, or passes them to support, and pays refunds out."""
 
 from datetime import datetime
 
@@ -14,14 +14,38 @@ from landfall.orders.transitions import fail_order, mark_order_refunded
 from landfall.payments.models import Payment
 from landfall.payments.refunds import send_refund
 from landfall.payments.schemas import FailureCode
+from landfall.support.requests import create_support_request
 
 
 async def send_order_refund(context: Context, order_id: str) -> None:
-    await send_refund(context, order_id, _finish_refund)
+    await send_refund(context, order_id, finish_order_refund)
 
 
-def _finish_refund(session: Session, payment: Payment, now: datetime) -> None:
+def finish_order_refund(session: Session, payment: Payment, now: datetime) -> None:
     mark_order_refunded(session, session.get_one(Order, payment.id), now)
+
+
+def fail_order_with_top_ups(
+    session: Session, order: Order, failure_code: FailureCode, now: datetime
+) -> None:
+    for failed_order in (order, *list_refundable_top_ups(session, order)):
+        fail_order(session, failed_order, failure_code, now)
+
+
+def request_refund_review(session: Session, order: Order, reason: str, now: datetime) -> None:
+    """Ask support to decide on the refund of `order`, at most once."""
+    if order.has_refund_review:
+        return
+    order.has_refund_review = True
+    create_support_request(
+        session,
+        user_id=order.user_id,
+        subject="A refund needs review",
+        message=reason,
+        order_id=order.id,
+        esim_id=order.esim_id,
+        now=now,
+    )
 
 
 def refund_order_as_staff(session: Session, order_id: str, now: datetime) -> schemas.Order:
@@ -31,7 +55,7 @@ def refund_order_as_staff(session: Session, order_id: str, now: datetime) -> sch
         raise build_refusal(order, f"its status is {order.status}")
     if session.get_one(User, order.user_id).deletion_requested_at is not None:
         raise build_refusal(order, "its account is deleted")
-    if not order.is_top_up and (top_ups := list_refundable_top_ups(session, order)):
+    if top_ups := list_refundable_top_ups(session, order):
         top_up_ids = ", ".join(top_up.id for top_up in top_ups)
         raise build_refusal(order, f"that ends its eSIM, so refund its top-ups first: {top_up_ids}")
     fail_order(session, order, FailureCode.STAFF_REFUND, now)

@@ -10,9 +10,9 @@ def find_payment(session: Session, payment_id: str) -> Payment | None:
 
 
 def lock_payment(session: Session, payment: Payment) -> Payment:
-    """Lock the user of `payment`, which an earlier transaction loaded, and load it again."""
+    """Lock the user of `payment`, which was loaded without that lock, and load it again."""
     lock_user(session, payment.user_id)
-    return session.get_one(Payment, payment.id)
+    return session.get_one(Payment, payment.id, populate_existing=True)
 
 
 def has_pending_payments(session: Session, user_id: str) -> bool:

@@ -6,8 +6,9 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from landfall.context import Context
+from landfall.errors import ApiError, ErrorCode
 from landfall.gateways.payment_processor import RefundStatus
-from landfall.jobs.queue import enqueue_job
+from landfall.jobs.queue import cancel_job, enqueue_job, find_failed_job
 from landfall.payments.models import Payment, PaymentRefundStatus
 from landfall.payments.queries import find_payment, lock_payment
 from landfall.support.requests import create_support_request
@@ -19,6 +20,10 @@ class RefundRefusedError(Exception):
     pass
 
 
+def _get_job_key(payment_id: str) -> str:
+    return f"refund_payment:{payment_id}"
+
+
 def request_refund(
     session: Session, job_kind: str, payment: Payment, amount_minor: int, now: datetime
 ) -> None:
@@ -26,7 +31,8 @@ def request_refund(
         raise ValueError(f"Payment {payment.id} already has refund_status={payment.refund_status}")
     payment.refund_status = PaymentRefundStatus.PENDING
     payment.refund_minor = amount_minor
-    enqueue_job(session, job_kind, {"payment_id": payment.id}, run_at=now)
+    key = _get_job_key(payment.id)
+    enqueue_job(session, job_kind, {"payment_id": payment.id}, run_at=now, deduplication_key=key)
 
 
 async def send_refund(context: Context, payment_id: str, on_refunded: RefundCallback) -> None:
@@ -41,6 +47,22 @@ async def send_refund(context: Context, payment_id: str, on_refunded: RefundCall
         await context.database.write(_record_refusal, payment, context.clock.now())
         raise RefundRefusedError(f"The processor refused the refund of payment {payment.id}")
     await context.database.write(_record_success, payment, on_refunded, context.clock.now())
+
+
+def get_failed_refund(session: Session, payment_id: str) -> Payment:
+    """Return the payment if the server has stopped sending its refund."""
+    if find_failed_job(session, _get_job_key(payment_id)) is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"Payment {payment_id} has no failed refund job")
+    return session.get_one(Payment, payment_id)
+
+
+def settle_failed_refund(
+    session: Session, payment_id: str, on_refunded: RefundCallback, now: datetime
+) -> None:
+    """Record a refund that staff have paid without the processor, and drop its failed job."""
+    payment = get_failed_refund(session, payment_id)
+    _record_success(session, payment, on_refunded, now)
+    cancel_job(session, _get_job_key(payment_id))
 
 
 def _record_success(
@@ -63,7 +85,9 @@ def _record_refusal(session: Session, payment: Payment, now: datetime) -> None:
         subject="The payment processor refused a refund",
         message=(
             f"The customer is owed {payment.refund_minor} minor units of {payment.currency} from "
-            f"payment {payment.id} (processor reference {payment.reference})."
+            f"payment {payment.id} (processor reference {payment.reference}). Pay it another "
+            "way only once `landfall jobs list` shows the payment, and then record that with "
+            "`landfall refunds settle`."
         ),
         now=now,
     )

@@ -90,10 +90,12 @@ def _fail_deposit(
         request_refund(session, REFUND_DEPOSIT_JOB, payment, payment.amount_minor, now)
 
 
-def mark_deposit_refunded(session: Session, payment: Payment, _now: datetime) -> None:
-    # Staff can retry a refused refund after erasure has deleted the deposit.
+def finish_deposit_refund(session: Session, payment: Payment, _now: datetime) -> None:
     deposit = session.get(Deposit, payment.id)
-    if deposit is not None:
+    if deposit is None:
+        # The account is erased, and the payment was kept only as the record of money owed.
+        session.delete(payment)
+    else:
         deposit.status = DepositStatus.REFUNDED
 
 

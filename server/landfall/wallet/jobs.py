@@ -5,7 +5,7 @@ from landfall.jobs.worker import JobHandler, PermanentJobError
 from landfall.models import JsonObject
 from landfall.payments.charges import resolve_payment
 from landfall.payments.refunds import RefundRefusedError, send_refund
-from landfall.wallet.deposits import DEPOSIT_PURPOSE, REFUND_DEPOSIT_JOB, mark_deposit_refunded
+from landfall.wallet.deposits import DEPOSIT_PURPOSE, REFUND_DEPOSIT_JOB, finish_deposit_refund
 
 
 async def resolve_deposit_payment(context: Context, payload: JsonObject) -> datetime | None:
@@ -15,7 +15,7 @@ async def resolve_deposit_payment(context: Context, payload: JsonObject) -> date
 async def refund_deposit(context: Context, payload: JsonObject) -> None:
     """A refused refund has gone to support, who may pay it another way, so it is not retried."""
     try:
-        await send_refund(context, payload["payment_id"], mark_deposit_refunded)
+        await send_refund(context, payload["payment_id"], finish_deposit_refund)
     except RefundRefusedError as error:
         raise PermanentJobError(error) from error
 

@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from dev.gateways.esim_provider import ProviderMode
 from landfall.errors import ApiError
 from landfall.esims.models import Esim
+from landfall.gateways.esim_provider import ProviderOrder, ProviderOrderStatus
 from landfall.jobs.queue import list_failed_jobs
 from landfall.notifications.models import Notification
 from landfall.orders.models import Order
@@ -135,9 +136,13 @@ class MoneyMachine(RuleBasedStateMachine):
                 if is_reported:
                     post_provider_events(self.server, {"type": "installed", "orderId": record.key})
 
-    @rule(purchase=purchases)
-    def send_failed_event(self, purchase):
-        post_provider_events(self.server, {"type": "failed", "orderId": purchase[2]["id"]})
+    @rule(purchase=purchases, is_stale=st.booleans())
+    def send_failed_event(self, purchase, is_stale):
+        _headers, _request, order = purchase
+        record = self.provider.records_by_key.get(order["id"])
+        if record is not None and not is_stale:
+            record.order = ProviderOrder(ProviderOrderStatus.FAILED)
+        post_provider_events(self.server, {"type": "failed", "orderId": order["id"]})
 
     @rule(mode=st.sampled_from(ProviderMode), is_available=st.booleans())
     def configure_provider(self, mode, is_available):
