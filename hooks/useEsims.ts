@@ -19,7 +19,7 @@ import type { Esim, EsimList, Order } from '../types/models';
 import { projectEsim } from '../utils/esimTimeline';
 import { findErrorOutcome, getOrderOutcome, type RefundOutcome } from '../utils/refundOutcome';
 
-export const ESIMS_QUERY_KEY = ['esims'];
+const ESIMS_QUERY_KEY = ['esims'];
 
 const USAGE_POLL_INTERVAL_MS = 30_000;
 
