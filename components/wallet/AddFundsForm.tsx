@@ -51,6 +51,7 @@ export function AddFundsForm({ storeInfo }: { storeInfo: StoreInfo }): ReactElem
         trailing={<Text color="muted">{currency}</Text>}
       />
       <ChipTabs
+        isFullWidth
         options={suggestions}
         value={form.amountMinor}
         onChange={(amountMinor) =>

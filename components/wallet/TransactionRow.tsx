@@ -25,8 +25,8 @@ export function TransactionRow({ transaction, currency }: TransactionRowProps): 
   const { kind, amountMinor, orderId, destination, plan } = transaction;
   const isCredit = amountMinor >= 0;
   // Only a transaction of the user's own order has a plan.
-  const planName =
-    destination && plan && `${destination.name[format.locale]} ${format.formatAllowance(plan)}`;
+  const allowance = plan && format.formatAllowance(plan).replace(' ', '\u00a0');
+  const planName = destination && allowance && `${destination.name[format.locale]} ${allowance}`;
 
   function getTitle(): string {
     if (kind === 'commission' && !isCredit) return t('wallet.commissionReversed');
