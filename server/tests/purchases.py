@@ -94,10 +94,6 @@ def get_outcome(record):
     return record["status"], record["failureCode"]
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 def run_concurrently(functions):
     with ThreadPoolExecutor(len(functions)) as executor:
         futures = [executor.submit(function) for function in functions]

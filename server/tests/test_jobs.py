@@ -20,7 +20,7 @@ class RecordingHandler:
         return result
 
 
-def enqueue(server, kind="test", delay_seconds=0, **options):
+def enqueue_test_job(server, kind="test", delay_seconds=0, **options):
     run_at = server.clock.now() + timedelta(seconds=delay_seconds)
     server.write(queue.enqueue_job, kind, {"id": 1}, run_at=run_at, **options)
 
@@ -34,7 +34,7 @@ def run_handler(server, handler, after_seconds=0):
 
 def test_job_runs_once_with_its_payload(server):
     handler = RecordingHandler()
-    enqueue(server)
+    enqueue_test_job(server)
     run_handler(server, handler)
     run_handler(server, handler, after_seconds=3600)
     assert handler.payloads == [{"id": 1}]
@@ -42,45 +42,45 @@ def test_job_runs_once_with_its_payload(server):
 
 def test_job_waits_for_run_at(server):
     handler = RecordingHandler()
-    enqueue(server, delay_seconds=10)
+    enqueue_test_job(server, delay_seconds=10)
     assert [run_handler(server, handler, seconds) for seconds in (9, 1)] == [0, 1]
 
 
 def test_deduplication_key_drops_second_job(server):
-    enqueue(server, deduplication_key="key")
-    enqueue(server, deduplication_key="key")
+    enqueue_test_job(server, deduplication_key="key")
+    enqueue_test_job(server, deduplication_key="key")
     assert run_handler(server, RecordingHandler()) == 1
 
 
 def test_error_is_retried_with_exponential_backoff(server):
     handler = RecordingHandler(OSError(), OSError())
-    enqueue(server)
+    enqueue_test_job(server)
     assert [run_handler(server, handler, seconds) for seconds in (0, 1, 1, 1)] == [1, 2, 2, 3]
 
 
 def test_returned_time_reschedules_job(server):
     handler = RecordingHandler(server.clock.now() + timedelta(seconds=5))
-    enqueue(server)
+    enqueue_test_job(server)
     assert [run_handler(server, handler, seconds) for seconds in (0, 4, 1)] == [1, 1, 2]
 
 
 def test_job_of_dead_process_runs_after_its_lease(server):
     handler = RecordingHandler()
-    enqueue(server)
+    enqueue_test_job(server)
     server.write(queue.claim_jobs, {"test": 1}, [], server.clock.now(), timedelta(seconds=60))
     assert [run_handler(server, handler, seconds) for seconds in (59, 1)] == [0, 1]
 
 
 def test_job_fails_after_max_attempt_count(server, monkeypatch):
     monkeypatch.setattr(queue, "MAX_ATTEMPT_COUNT", 1)
-    enqueue(server)
+    enqueue_test_job(server)
     run_handler(server, RecordingHandler(OSError()))
     assert [job.last_error for job in server.read(queue.list_failed_jobs)] == ["OSError"]
 
 
 def test_failed_job_can_be_retried(server):
     handler = RecordingHandler(PermanentJobError())
-    enqueue(server)
+    enqueue_test_job(server)
     run_handler(server, handler)
     [job] = server.read(queue.list_failed_jobs)
     server.write(queue.retry_failed_job, job.id, server.clock.now())
@@ -107,5 +107,5 @@ def test_blocked_kind_does_not_delay_other_kind(server):
         return result
 
     for _ in range(CONCURRENCY_PER_KIND + 1):
-        enqueue(server, kind="blocked")
+        enqueue_test_job(server, kind="blocked")
     assert server.call(run_until_fast_job_completes)

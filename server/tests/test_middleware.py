@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from tests.auth.steps import get_error
+from tests.responses import get_error
 from tests.webhooks import post_webhook
 
 JSON_HEADERS = {"Content-Type": "application/json"}

@@ -4,7 +4,7 @@ import pytest
 from pydantic import SecretStr
 
 from landfall.webhook_signature import SIGNATURE_HEADER, compute_signature
-from tests.auth.steps import get_error
+from tests.responses import get_error
 from tests.webhooks import build_webhook_headers
 
 BODY = b'{"events":[]}'

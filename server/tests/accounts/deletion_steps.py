@@ -1,5 +1,4 @@
-from tests.purchases import buy_esim
-from tests.users import get_account, sign_in
+from tests.purchases import buy_esim, sign_in_referred_user
 
 
 def delete_account(server, headers):
@@ -12,12 +11,6 @@ def finish_erasure(server):
     server.advance_time(minutes=10)
 
 
-def refer_friend(server, headers):
-    """Return the headers of a new user who signed up with the referral code of `headers`."""
-    referral_code = get_account(server, headers)["referralCode"]
-    return sign_in(server, "friend@example.com", referral_code=referral_code)
-
-
 def earn_commission(server, headers):
     """Credit 110 minor units to the wallet of `headers`."""
-    buy_esim(server, refer_friend(server, headers), "JP-5GB-30D")
+    buy_esim(server, sign_in_referred_user(server, headers), "JP-5GB-30D")

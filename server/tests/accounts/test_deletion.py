@@ -6,10 +6,17 @@ from tests.accounts.deletion_steps import (
     delete_account,
     earn_commission,
     finish_erasure,
-    refer_friend,
 )
-from tests.auth.steps import get_error, post_code_request, sign_in_by_code
-from tests.purchases import buy_esim, deposit_funds, get_json, place_order, post_refund
+from tests.auth.steps import post_code_request, sign_in_by_code
+from tests.purchases import (
+    buy_esim,
+    deposit_funds,
+    get_json,
+    place_order,
+    post_refund,
+    sign_in_referred_user,
+)
+from tests.responses import get_error
 from tests.users import DEFAULT_EMAIL, build_auth_headers, get_account, sign_in
 
 
@@ -134,7 +141,7 @@ def test_email_that_had_an_account_cannot_be_referred(server, headers):
     delete_account(server, sign_in(server, "friend@example.com"))
     finish_erasure(server)
 
-    assert get_account(server, refer_friend(server, headers))["referredBy"] is None
+    assert get_account(server, sign_in_referred_user(server, headers))["referredBy"] is None
 
 
 def test_referral_code_of_a_deleted_account_is_unknown(server, headers):

@@ -1,9 +1,16 @@
 import pytest
 
-from tests.accounts.deletion_steps import delete_account, finish_erasure, refer_friend
+from tests.accounts.deletion_steps import delete_account, finish_erasure
 from tests.auth.steps import request_code
 from tests.database_dump import find_tables_with_text
-from tests.purchases import buy_esim, deposit_funds, get_json, get_order_esim, post_refund
+from tests.purchases import (
+    buy_esim,
+    deposit_funds,
+    get_json,
+    get_order_esim,
+    post_refund,
+    sign_in_referred_user,
+)
 from tests.users import DEFAULT_EMAIL, get_account, sign_in
 
 LABEL = "Honeymoon of Ayşe"
@@ -14,7 +21,7 @@ def esim(server, client, headers):
     """The eSIM of an account that has used every feature, and has emails still to be sent."""
     request_code(server, DEFAULT_EMAIL)
     deposit_funds(server, headers)
-    buy_esim(server, refer_friend(server, headers))
+    buy_esim(server, sign_in_referred_user(server, headers))
     order = buy_esim(server, headers, label=LABEL)
     buy_esim(server, headers, esimId=order["esimId"], method="wallet")
     post_refund(server, headers, buy_esim(server, headers, label=LABEL)).raise_for_status()
@@ -110,7 +117,7 @@ def test_erasure_leaves_other_accounts_intact(server, headers):
 
 
 def test_referrer_keeps_the_commission_from_an_erased_account(server, headers):
-    friend_headers = refer_friend(server, headers)
+    friend_headers = sign_in_referred_user(server, headers)
     buy_esim(server, friend_headers, "JP-5GB-30D")
 
     erase_account(server, friend_headers)
@@ -121,7 +128,7 @@ def test_referrer_keeps_the_commission_from_an_erased_account(server, headers):
 
 def test_erased_referrer_earns_nothing(server, headers):
     user_id = get_account(server, headers)["id"]
-    friend_headers = refer_friend(server, headers)
+    friend_headers = sign_in_referred_user(server, headers)
     erase_account(server, headers)
 
     assert buy_esim(server, friend_headers)["status"] == "completed"

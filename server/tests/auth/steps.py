@@ -31,7 +31,3 @@ def submit_wrong_codes(server, code, count):
 def sign_in_by_code(server, email=EMAIL, **fields):
     code = request_code(server, email, **fields)
     return verify_code(server, code, email).raise_for_status().json()
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -5,13 +5,13 @@ from sqlalchemy import func, select
 
 from landfall.auth.models import AuthSession, RateLimitWindow, SignInCode
 from tests.auth.steps import (
-    get_error,
     post_code_request,
     request_code,
     sign_in_by_code,
     submit_wrong_codes,
     verify_code,
 )
+from tests.responses import get_error
 
 
 def request_codes(server, count):

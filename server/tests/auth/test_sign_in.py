@@ -4,7 +4,6 @@ import pytest
 
 from tests.auth.steps import (
     EMAIL,
-    get_error,
     post_code_request,
     request_code,
     sign_in_by_code,
@@ -12,6 +11,7 @@ from tests.auth.steps import (
     verify_code,
 )
 from tests.database_dump import find_tables_with_text
+from tests.responses import get_error
 from tests.users import build_auth_headers, get_account, sign_in
 
 

@@ -4,8 +4,9 @@ import jwt
 import pytest
 
 from landfall.auth.tokens import AuthenticatedUser, encode_token
-from tests.auth.steps import get_error, request_code
+from tests.auth.steps import request_code
 from tests.harness import build_settings
+from tests.responses import get_error
 from tests.users import build_auth_headers, sign_in
 
 

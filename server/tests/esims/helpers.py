@@ -2,7 +2,7 @@
 
 from sqlalchemy import event
 
-from tests.purchases import buy_esim, get_json, get_order_esim
+from tests.purchases import buy_esim, get_order_esim, list_notifications
 from tests.webhooks import post_webhook
 
 
@@ -13,11 +13,6 @@ def format_time(value):
 def post_usage_events(server, *events):
     response = post_webhook(server, "/webhooks/usage", {"events": events})
     assert response.status_code == 204
-
-
-def list_notifications(server, headers, kind):
-    items = get_json(server, headers, "/notifications")["items"]
-    return [item for item in items if item["kind"] == kind]
 
 
 class PurchasedEsim:

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.esims.helpers import list_notifications
 from tests.harness import START_TIME
+from tests.purchases import list_notifications
 
 
 @pytest.mark.parametrize(("used_mb", "expected_count"), [(899, 0), (900, 1)])

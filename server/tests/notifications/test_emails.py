@@ -1,7 +1,8 @@
 import pytest
 
 from dev.gateways.esim_provider import ProviderMode
-from tests.esims.helpers import PurchasedEsim, list_notifications
+from tests.esims.helpers import PurchasedEsim
+from tests.purchases import list_notifications
 from tests.users import DEFAULT_EMAIL
 
 

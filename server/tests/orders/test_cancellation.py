@@ -8,7 +8,6 @@ from tests.purchases import (
     get_balance,
     get_order_esim,
     get_outcome,
-    get_refusal,
     list_captures,
     list_notifications,
     place_order,
@@ -17,6 +16,7 @@ from tests.purchases import (
     reload_order,
     run_concurrently,
 )
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -60,12 +60,12 @@ def test_undelivered_top_up_is_included(server, headers, order):
 
 def test_top_up_alone_is_refused(server, headers, order):
     top_up = buy_esim(server, headers, esimId=order["esimId"])
-    assert get_refusal(post_refund(server, headers, top_up)) == (422, "refund_not_allowed")
+    assert get_error(post_refund(server, headers, top_up)) == (422, "refund_not_allowed")
 
 
 def test_undelivered_order_is_refused(server, headers):
     response = post_refund(server, headers, place_order(server, headers))
-    assert get_refusal(response) == (422, "refund_not_allowed")
+    assert get_error(response) == (422, "refund_not_allowed")
 
 
 def test_concurrent_requests_refund_once(server, headers, processor, order):
@@ -84,12 +84,12 @@ def test_refund_window_is_14_days(server, headers, order, extra_seconds, status_
 
 def test_installed_esim_is_refused(server, headers, order):
     post_provider_events(server, {"type": "installed", "orderId": order["id"]})
-    assert get_refusal(post_refund(server, headers, order)) == (422, "refund_not_allowed")
+    assert get_error(post_refund(server, headers, order)) == (422, "refund_not_allowed")
 
 
 @pytest.mark.usefixtures("unreported_installation")
 def test_installation_wins_if_provider_saw_it_first(server, headers, processor, order):
-    assert get_refusal(post_refund(server, headers, order)) == (422, "refund_not_allowed")
+    assert get_error(post_refund(server, headers, order)) == (422, "refund_not_allowed")
     server.advance_time(minutes=5)
     assert list_captures(processor) == [(450, 0)]
 
@@ -109,7 +109,7 @@ def test_refund_wins_over_later_installed_event(server, headers, order):
 
 def test_no_money_moves_without_confirmation(server, headers, processor, provider, order):
     provider.is_available = False
-    assert get_refusal(post_refund(server, headers, order)) == (422, "provider_unavailable")
+    assert get_error(post_refund(server, headers, order)) == (422, "provider_unavailable")
     server.advance_time(minutes=5)
     assert list_captures(processor) == [(450, 0)]
 

@@ -7,12 +7,12 @@ from tests.purchases import (
     get_json,
     get_order_esim,
     get_outcome,
-    get_refusal,
     list_captures,
     place_order,
     post_order,
     reload_order,
 )
+from tests.responses import get_error
 from tests.users import sign_in
 
 
@@ -42,17 +42,17 @@ def test_decline_creates_no_esim(server, headers):
 def test_changed_price_charges_nothing(server, headers, processor):
     server.write(set_plan_price, "JP-1GB-7D", 500)
     response = post_order(server, headers, expectedAmountMinor=450)
-    assert get_refusal(response) == (422, "price_changed")
+    assert get_error(response) == (422, "price_changed")
     assert processor.records_by_key == {}
 
 
 def test_unknown_plan_is_refused(server, headers):
-    assert get_refusal(post_order(server, headers, planId="XX")) == (422, "plan_unavailable")
+    assert get_error(post_order(server, headers, planId="XX")) == (422, "plan_unavailable")
 
 
 def test_card_order_needs_payment_token(server, headers):
     response = post_order(server, headers, paymentToken=None)
-    assert get_refusal(response) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
     assert get_json(server, headers, "/orders")["items"] == []
 
 
@@ -77,7 +77,7 @@ def test_guest_cannot_order(server):
 def test_order_of_other_user_is_not_found(server, headers, method, suffix):
     order = buy_esim(server, sign_in(server, "other@example.com"))
     response = server.client.request(method, f"/orders/{order['id']}{suffix}", headers=headers)
-    assert get_refusal(response) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_list_omits_orders_of_other_users(server, headers):
@@ -94,4 +94,4 @@ def test_list_is_paged_newest_first(server, headers):
 
 
 def test_malformed_cursor_is_refused(client, headers):
-    assert get_refusal(client.get("/orders?cursor=x", headers=headers)) == (422, "invalid_request")
+    assert get_error(client.get("/orders?cursor=x", headers=headers)) == (422, "invalid_request")

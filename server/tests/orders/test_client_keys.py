@@ -7,12 +7,12 @@ from tests.purchases import (
     buy_esim,
     get_json,
     get_outcome,
-    get_refusal,
     list_captures,
     place_order,
     post_order,
     run_concurrently,
 )
+from tests.responses import get_error
 from tests.users import sign_in
 
 
@@ -44,7 +44,7 @@ def test_repeated_key_does_not_charge_declined_order(server, headers, processor)
 def test_repeated_key_with_different_request_is_refused(server, headers, change):
     place_order(server, headers, clientOrderKey="key")
     response = post_order(server, headers, clientOrderKey="key", **change)
-    assert get_refusal(response) == (422, "client_key_reused")
+    assert get_error(response) == (422, "client_key_reused")
 
 
 def test_users_can_use_same_key(server, headers, processor):

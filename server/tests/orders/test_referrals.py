@@ -11,11 +11,11 @@ from tests.purchases import (
     get_balance,
     get_json,
     get_order_esim,
-    get_refusal,
     place_order,
     post_refund,
     sign_in_referred_user,
 )
+from tests.responses import get_error
 from tests.users import get_account
 
 
@@ -114,7 +114,7 @@ def test_staff_refund_takes_back_at_most_balance(server, headers, order_with_spe
 
 def test_spent_commission_sends_refund_to_support_once(server, friend, order_with_spent_commission):
     responses = [post_refund(server, friend, order_with_spent_commission) for _ in range(2)]
-    assert {get_refusal(response) for response in responses} == {(422, "refund_needs_review")}
+    assert {get_error(response) for response in responses} == {(422, "refund_needs_review")}
     [(request, _email)] = server.read(list_support_requests, 10)
     assert request.order_id == order_with_spent_commission["id"]
 

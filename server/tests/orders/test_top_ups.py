@@ -5,13 +5,13 @@ from tests.purchases import (
     buy_esim,
     get_json,
     get_order_esim,
-    get_refusal,
     list_captures,
     place_order,
     post_order,
     post_refund,
     reload_order,
 )
+from tests.responses import get_error
 from tests.users import sign_in
 
 
@@ -29,13 +29,13 @@ def test_top_up_is_queued_on_same_esim(server, headers, order):
 @pytest.mark.parametrize("plan_id", ["IT-1GB-7D", "JP-UNL-1D"])
 def test_incompatible_plan_is_not_charged(server, headers, processor, order, plan_id):
     response = post_order(server, headers, plan_id, esimId=order["esimId"])
-    assert get_refusal(response) == (422, "top_up_not_allowed")
+    assert get_error(response) == (422, "top_up_not_allowed")
     assert len(processor.captures) == 1
 
 
 def test_esim_of_other_user_is_not_found(server, order):
     response = post_order(server, sign_in(server, "other@example.com"), esimId=order["esimId"])
-    assert get_refusal(response) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_repeated_key_returns_top_up(server, headers, order):

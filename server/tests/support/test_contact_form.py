@@ -10,13 +10,13 @@ from tests.users import DEFAULT_EMAIL, sign_in
 
 @pytest.fixture
 def submit_form(server, headers):
-    def submit(**fields):
+    def submit_form(**fields):
         form = {"subject": "No signal", "message": "It stopped in Kyoto."} | fields
         response = server.client.post("/support", json=form, headers=headers)
         server.run_jobs()
         return response
 
-    return submit
+    return submit_form
 
 
 def parse_wire_format(email):

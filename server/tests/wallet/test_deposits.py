@@ -8,11 +8,11 @@ from tests.purchases import (
     get_balance,
     get_json,
     get_outcome,
-    get_refusal,
     list_captures,
     post_deposit,
     run_concurrently,
 )
+from tests.responses import get_error
 from tests.users import sign_in
 
 
@@ -35,14 +35,14 @@ def test_limits_are_inclusive(server, headers, amount_minor):
 
 @pytest.mark.parametrize("amount_minor", [499, 50_001])
 def test_amount_outside_limits_is_refused(server, headers, amount_minor):
-    assert get_refusal(post_deposit(server, headers, amount_minor)) == (422, "deposit_out_of_range")
+    assert get_error(post_deposit(server, headers, amount_minor)) == (422, "deposit_out_of_range")
 
 
 @pytest.mark.parametrize(
     "fields", [{"method": "wallet"}, {"amountMinor": 1250.5}, {"paymentToken": None}]
 )
 def test_malformed_request_is_refused(server, headers, fields):
-    assert get_refusal(post_deposit(server, headers, **fields)) == (422, "invalid_request")
+    assert get_error(post_deposit(server, headers, **fields)) == (422, "invalid_request")
 
 
 def test_decline_adds_nothing(server, headers):
@@ -65,7 +65,7 @@ def test_concurrent_requests_with_one_key_credit_once(server, headers, processor
 def test_repeated_key_with_different_request_is_refused(server, headers, change):
     deposit_funds(server, headers, clientDepositKey="key")
     response = post_deposit(server, headers, clientDepositKey="key", **change)
-    assert get_refusal(response) == (422, "client_key_reused")
+    assert get_error(response) == (422, "client_key_reused")
 
 
 def test_retry_after_timeout_credits_once(server, headers):

@@ -7,7 +7,6 @@ from tests.purchases import (
     deposit_funds,
     get_balance,
     get_json,
-    get_refusal,
     list_captures,
     list_notifications,
     place_order,
@@ -15,6 +14,7 @@ from tests.purchases import (
     post_refund,
     run_concurrently,
 )
+from tests.responses import get_error
 from tests.users import sign_in
 
 
@@ -28,7 +28,7 @@ def test_wallet_pays_without_charge(server, headers, processor):
 def test_short_balance_creates_no_order(server, headers):
     deposit_funds(server, headers, 1099)
     response = post_order(server, headers, "JP-5GB-30D", method="wallet")
-    assert get_refusal(response) == (422, "insufficient_balance")
+    assert get_error(response) == (422, "insufficient_balance")
     assert get_json(server, headers, "/orders")["items"] == []
 
 
