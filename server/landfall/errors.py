@@ -39,8 +39,6 @@ class ErrorCode(StrEnum):
     REFUND_NEEDS_REVIEW = "refund_needs_review"
     PROVIDER_UNAVAILABLE = "provider_unavailable"
 
-    UNKNOWN_COUNTRY = "unknown_country"
-
 
 _STATUS_BY_CODE = {
     ErrorCode.UNAUTHORIZED: 401,

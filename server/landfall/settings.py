@@ -3,6 +3,7 @@
 from pydantic import BaseModel, Field, SecretStr
 
 DEFAULT_DATABASE_URL = "sqlite:///landfall.sqlite3"
+BASIS_POINTS_PER_UNIT = 10_000
 
 
 class Settings(BaseModel, frozen=True, extra="forbid"):
@@ -13,7 +14,7 @@ class Settings(BaseModel, frozen=True, extra="forbid"):
     webhook_secret: SecretStr
 
     currency: str = Field(default="EUR", pattern=r"^[A-Z]{3}$")
-    tax_rate_basis_points: int = Field(default=2000, ge=0, le=10_000)
+    tax_rate_basis_points: int = Field(default=2000, ge=0, le=BASIS_POINTS_PER_UNIT)
     seller_name: str
     seller_address: str
     seller_tax_id: str

@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 
 from fastapi import APIRouter
 from pydantic import Field
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.clock import AdjustableClock
@@ -14,7 +15,7 @@ from landfall.context import AppContext
 from landfall.errors import ApiError, ErrorCode
 from landfall.esims.lifecycle import mark_esim_installed
 from landfall.esims.models import Esim
-from landfall.esims.queries import find_esim_by_iccid
+from landfall.esims.queries import get_esim
 from landfall.esims.timeline import get_current_plan
 from landfall.esims.usage_events import CountryCode, EventTime, UsageEvent, UsedMb
 from landfall.esims.usage_feed import apply_usage_events
@@ -51,15 +52,15 @@ class ClockState(Schema):
     server_time: datetime
 
 
-def _get_esim(session: Session, iccid: str) -> Esim:
-    esim = find_esim_by_iccid(session, iccid)
-    if esim is None:
+def _get_esim_by_iccid(session: Session, iccid: str) -> Esim:
+    esim_id = session.scalar(select(Esim.id).filter_by(iccid=iccid))
+    if esim_id is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"No eSIM has iccid={iccid}")
-    return esim
+    return get_esim(session, esim_id)
 
 
 def _build_usage_event(session: Session, control: UsageControl, now: datetime) -> UsageEvent:
-    esim = _get_esim(session, control.iccid)
+    esim = _get_esim_by_iccid(session, control.iccid)
     order_id = control.order_id or get_current_plan(esim, now).order_id
     if all(plan.order_id != order_id for plan in esim.remaining_plans):
         raise ApiError(ErrorCode.NOT_FOUND, f"The eSIM has no plan with orderId={order_id}")
@@ -92,7 +93,7 @@ def create_simulation_router(
 
     @router.post("/install", status_code=204)
     async def install_esim(context: AppContext, control: InstallControl) -> None:
-        esim = await context.database.read(_get_esim, control.iccid)
+        esim = await context.database.read(_get_esim_by_iccid, control.iccid)
         provider.installed_iccids.add(control.iccid)
         await context.database.write(_install_esim, esim)
 

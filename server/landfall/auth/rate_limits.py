@@ -14,8 +14,8 @@ from landfall.errors import ApiError, ErrorCode
 @dataclass(frozen=True)
 class RateLimit:
     name: str
-    # A keyed hash of the email or the client address that is limited.
-    subject_hash: str
+    # It is stored, so it is a user id, or a keyed hash of an email or a client address.
+    subject: str
     max_event_count: int
     period: timedelta
 
@@ -44,7 +44,7 @@ class RateLimit:
         window.event_times = window.event_times[:-1]
 
     def _lock_window(self, session: Session, now: datetime) -> RateLimitWindow:
-        key = f"{self.name}:{self.subject_hash}"
+        key = f"{self.name}:{self.subject}"
         # The upsert locks the row whether or not it existed; SELECT FOR UPDATE would not.
         window = session.scalars(
             build_insert(session, RateLimitWindow)

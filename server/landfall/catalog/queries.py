@@ -17,7 +17,6 @@ class Offer:
     plan_id: str
     price_minor: int
     top_up_compatible: bool
-    time_zone: str
     destination: DestinationSummary
     terms: PlanTerms
 
@@ -35,7 +34,6 @@ def load_offer(session: Session, plan_id: str) -> Offer:
         plan_id=plan.id,
         price_minor=plan.price_minor,
         top_up_compatible=plan.top_up_compatible,
-        time_zone=destination.time_zone,
         destination=DestinationSummary(
             id=destination.id,
             kind=destination.kind,

@@ -11,8 +11,7 @@ from babel import dates, numbers, units
 
 from landfall.catalog.schemas import MB_PER_GB, PlanTerms
 from landfall.schemas import Locale
-
-BASIS_POINTS_PER_UNIT = 10_000
+from landfall.settings import BASIS_POINTS_PER_UNIT
 
 
 @cache

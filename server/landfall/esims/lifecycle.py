@@ -68,7 +68,7 @@ def create_esim(
 
 def deliver_esim(
     session: Session, esim_id: str, *, iccid: str, qr_payload: str, now: datetime
-) -> Esim:
+) -> None:
     """Make a provisioning eSIM ready. Raises `ValueError` if `qr_payload` is malformed."""
     esim = get_esim(session, esim_id)
     if esim.status is ProfileStatus.PROVISIONING:
@@ -78,7 +78,6 @@ def deliver_esim(
         esim.status = ProfileStatus.READY
         esim.last_synced_at = now
         notify_esim_ready(session, esim, is_top_up=False, now=now)
-    return esim
 
 
 def mark_esim_installed(session: Session, esim_id: str) -> None:
@@ -104,8 +103,8 @@ def check_top_up(
     destination_id: str,
     is_top_up_compatible: bool,
     now: datetime,
-) -> Esim:
-    """Return the eSIM if the user may buy a plan of `destination_id` for it."""
+) -> None:
+    """Raise `ApiError` unless the user may buy a plan of `destination_id` for the eSIM."""
     esim = get_owned_esim(session, user_id, esim_id)
     state = timeline.get_esim_state(esim, now)
     if not is_top_up_compatible:
@@ -115,7 +114,7 @@ def check_top_up(
     elif not timeline.can_top_up(esim, state):
         reason = "it is being refunded" if esim.is_locked_for_refund else f"its state is {state}"
     else:
-        return esim
+        return
     raise ApiError(ErrorCode.TOP_UP_NOT_ALLOWED, f"eSIM {esim_id} cannot be topped up: {reason}")
 
 
@@ -141,8 +140,8 @@ def remove_plan(session: Session, order_id: str, now: datetime) -> None:
             timeline.schedule_plans(esim)
 
 
-def lock_for_refund(session: Session, esim_id: str, now: datetime) -> list[str]:
-    """Block top-ups while the provider cancels the eSIM. Return its plans' order ids."""
+def lock_for_refund(session: Session, esim_id: str, now: datetime) -> None:
+    """Block top-ups while the provider cancels the eSIM."""
     esim = get_esim(session, esim_id)
     if not timeline.can_refund(esim, now):
         raise ApiError(
@@ -151,8 +150,7 @@ def lock_for_refund(session: Session, esim_id: str, now: datetime) -> list[str]:
             f"{esim.refundable_until.isoformat()}, and its status is {esim.status}",
         )
     esim.is_locked_for_refund = True
-    return [plan.order_id for plan in esim.remaining_plans]
 
 
-def unlock_after_refusal(session: Session, esim_id: str) -> None:
+def release_refund_lock(session: Session, esim_id: str) -> None:
     get_esim(session, esim_id).is_locked_for_refund = False

@@ -64,7 +64,7 @@ class Esim(Base):
     network_time_zone: Mapped[str]
 
     # Not unique, because providers reuse the ICCIDs of cancelled and expired profiles.
-    iccid: Mapped[str | None] = mapped_column(index=True)
+    iccid: Mapped[str | None]
     qr_payload: Mapped[str | None]
     smdp_address: Mapped[str | None]
     activation_code: Mapped[str | None]

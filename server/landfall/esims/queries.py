@@ -37,11 +37,6 @@ def get_owned_esim(session: Session, user_id: str, esim_id: str) -> Esim:
     return esim
 
 
-def find_esim_by_iccid(session: Session, iccid: str) -> Esim | None:
-    statement = _SELECT_ESIMS.where(Esim.iccid == iccid).order_by(*_NEWEST_FIRST).limit(1)
-    return session.scalar(statement)
-
-
 def find_esims_by_order_ids(session: Session, order_ids: Collection[str]) -> list[Esim]:
     esim_ids = select(EsimPlan.esim_id).where(EsimPlan.order_id.in_(order_ids))
     return list(session.scalars(_SELECT_ESIMS.where(Esim.id.in_(esim_ids))))

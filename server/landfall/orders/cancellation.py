@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from landfall.accounts.locking import lock_active_user
 from landfall.context import Context
 from landfall.errors import ApiError, ErrorCode
-from landfall.esims.lifecycle import lock_for_refund, mark_esim_installed, unlock_after_refusal
+from landfall.esims.lifecycle import lock_for_refund, mark_esim_installed, release_refund_lock
 from landfall.gateways.errors import GatewayUnavailableError
 from landfall.gateways.esim_provider import CancellationStatus
 from landfall.orders.job_kinds import OrderJob, cancel_order_job, enqueue_order_job
@@ -75,7 +75,7 @@ def _open_cancellation(session: Session, user_id: str, order_id: str, now: datet
         order.is_cancelling = True
         enqueue_order_job(session, OrderJob.RESUME_CANCELLATION, order.id, now + RESUME_DELAY)
     else:
-        unlock_after_refusal(session, order.require_esim_id())
+        release_refund_lock(session, order.require_esim_id())
         request_refund_review(session, order, REVIEW_REASON, now)
     return order
 
@@ -89,7 +89,7 @@ def _close_cancellation(
     order.is_cancelling = False
     cancel_order_job(session, OrderJob.RESUME_CANCELLATION, order.id)
     if status is CancellationStatus.REFUSED:
-        unlock_after_refusal(session, order.require_esim_id())
+        release_refund_lock(session, order.require_esim_id())
         mark_esim_installed(session, order.require_esim_id())
     elif order.status is OrderStatus.COMPLETED:
         fail_order_with_top_ups(session, order, FailureCode.USER_REFUND, now)

@@ -11,9 +11,7 @@ from landfall.receipts.models import Receipt, ReceiptCounter
 from landfall.receipts.retention import schedule_purge
 from landfall.receipts.schemas import ReceiptLine, Seller
 from landfall.schemas import PaymentMethod
-from landfall.settings import Settings
-
-BASIS_POINTS_PER_UNIT = 10_000
+from landfall.settings import BASIS_POINTS_PER_UNIT, Settings
 
 
 def calculate_included_tax(total_minor: int, rate_basis_points: int) -> int:

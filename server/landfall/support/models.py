@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from landfall.models import Base, generate_id
@@ -8,10 +8,9 @@ from landfall.models import Base, generate_id
 
 class SupportRequest(Base):
     __tablename__ = "support_requests"
-    __table_args__ = (Index(None, "user_id", "created_at"),)
 
     id: Mapped[str] = mapped_column(primary_key=True, default=generate_id)
-    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
     subject: Mapped[str]
     message: Mapped[str]
     order_id: Mapped[str | None]

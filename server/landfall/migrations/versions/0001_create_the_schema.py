@@ -181,7 +181,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("order_id", name=op.f("uq_esims_order_id")),
     )
     with op.batch_alter_table("esims", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_esims_iccid"), ["iccid"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_esims_user_id_created_at_id"),
             ["user_id", "created_at", "id"],
@@ -450,11 +449,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_support_requests")),
     )
     with op.batch_alter_table("support_requests", schema=None) as batch_op:
-        batch_op.create_index(
-            batch_op.f("ix_support_requests_user_id_created_at"),
-            ["user_id", "created_at"],
-            unique=False,
-        )
+        batch_op.create_index(batch_op.f("ix_support_requests_user_id"), ["user_id"], unique=False)
 
     op.create_table(
         "wallet_transactions",
@@ -593,7 +588,7 @@ def downgrade() -> None:
 
     op.drop_table("wallet_transactions")
     with op.batch_alter_table("support_requests", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_support_requests_user_id_created_at"))
+        batch_op.drop_index(batch_op.f("ix_support_requests_user_id"))
 
     op.drop_table("support_requests")
     with op.batch_alter_table("sign_in_codes", schema=None) as batch_op:
@@ -622,7 +617,6 @@ def downgrade() -> None:
     op.drop_table("notifications")
     with op.batch_alter_table("esims", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_esims_user_id_created_at_id"))
-        batch_op.drop_index(batch_op.f("ix_esims_iccid"))
 
     op.drop_table("esims")
     with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
