@@ -7,7 +7,8 @@ import {
 
 import { useIsSignedIn } from './useSession';
 import { useRuntime } from '../contexts/RuntimeContext';
-import { accountDeleted } from '../store/session';
+import { ApiError } from '../services/api/ApiError';
+import { accountDeleted, accountLoaded, deletionResponseLost } from '../store/session';
 import type { DeletionPreview, Schemas, User } from '../types/models';
 
 export const USER_QUERY_KEY = ['account', 'user'];
@@ -15,11 +16,15 @@ const DELETION_PREVIEW_QUERY_KEY = ['deletionPreview'];
 const BLOCKED_DELETION_POLL_INTERVAL_MS = 5_000;
 
 export function useAccount(): UseQueryResult<User> {
-  const { api } = useRuntime();
+  const { api, store } = useRuntime();
   return useQuery({
     queryKey: USER_QUERY_KEY,
     enabled: useIsSignedIn(),
-    queryFn: async () => (await api.get<User>('/account')).data,
+    async queryFn() {
+      const { data: user } = await api.get<User>('/account');
+      store.dispatch(accountLoaded());
+      return user;
+    },
   });
 }
 
@@ -54,12 +59,17 @@ export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void,
   const { api, queryClient, session, store } = useRuntime();
   return useMutation({
     async mutationFn() {
-      const { userId } = store.getState().session;
       await api.delete('/account');
-      if (userId) store.dispatch(accountDeleted({ userId }));
+      store.dispatch(accountDeleted());
       await session.end();
     },
     onSuccess: onDeleted,
-    onError: () => void queryClient.invalidateQueries({ queryKey: DELETION_PREVIEW_QUERY_KEY }),
+    onError(error) {
+      if (error instanceof ApiError && (error.status === null || error.status >= 500)) {
+        store.dispatch(deletionResponseLost());
+        void queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
+      }
+      void queryClient.invalidateQueries({ queryKey: DELETION_PREVIEW_QUERY_KEY });
+    },
   });
 }

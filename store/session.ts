@@ -4,9 +4,11 @@ interface SessionState {
   userId: string | null;
   /** Server time minus device time. */
   clockOffsetMs: number;
+  /** A request to delete the account got no answer, so the next 401 means that it succeeded. */
+  isDeletionUnconfirmed: boolean;
 }
 
-const initialState: SessionState = { userId: null, clockOffsetMs: 0 };
+const initialState: SessionState = { userId: null, clockOffsetMs: 0, isDeletionUnconfirmed: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -17,6 +19,13 @@ export const sessionSlice = createSlice({
     },
     signedOut(state) {
       state.userId = null;
+      state.isDeletionUnconfirmed = false;
+    },
+    deletionResponseLost(state) {
+      state.isDeletionUnconfirmed = true;
+    },
+    accountLoaded(state) {
+      state.isDeletionUnconfirmed = false;
     },
     clockOffsetMeasured(state, action: PayloadAction<number>) {
       state.clockOffsetMs = action.payload;
@@ -24,7 +33,10 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, clockOffsetMeasured } = sessionSlice.actions;
+export const { signedIn, signedOut, deletionResponseLost, accountLoaded, clockOffsetMeasured } =
+  sessionSlice.actions;
 
-/** Slices that outlive a sign-out remove the data of `userId` on this action. */
-export const accountDeleted = createAction<{ userId: string }>('session/accountDeleted');
+/** Slices that outlive a sign-out remove the user's data on this action. */
+export const accountDeleted = createAction<{ userId: string } | undefined>(
+  'session/accountDeleted',
+);
