@@ -7,6 +7,8 @@ export default {
   // The preset is CommonJS and its declaration file is not a module.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   presets: [require('nativewind/preset')],
+  // With the default, 'media', NativeWind throws at start in the browser preview.
+  darkMode: 'class',
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     fontFamily: {
