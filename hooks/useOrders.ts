@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -10,6 +11,8 @@ import { useIsSignedIn } from './useSession';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { Order, OrderList, Receipt } from '../types/models';
 import { getPollInterval } from '../utils/statusPolling';
+
+const ORDERS_QUERY_KEY = ['account', 'orders'];
 
 export function getOrderQueryKey(orderId: string): QueryKey {
   return ['account', 'order', orderId];
@@ -23,7 +26,7 @@ function getOrderPath(orderId: string): string {
 export function useOrders(): UseInfiniteQueryResult<Order[]> {
   const { api } = useRuntime();
   return useInfiniteQuery({
-    queryKey: ['account', 'orders'],
+    queryKey: ORDERS_QUERY_KEY,
     enabled: useIsSignedIn(),
     initialPageParam: null as string | null,
     queryFn: async ({ pageParam }) =>
@@ -33,12 +36,19 @@ export function useOrders(): UseInfiniteQueryResult<Order[]> {
   });
 }
 
-/** Polls while the order is in progress. */
-export function useOrder(orderId: string): UseQueryResult<Order> {
-  const { api } = useRuntime();
+/**
+ * Starts from the list's copy, so that a listed order opens offline, and polls while the order is
+ * in progress. Without `orderId` it loads nothing.
+ */
+export function useOrder(orderId = ''): UseQueryResult<Order> {
+  const { api, queryClient } = useRuntime();
+  const list = queryClient.getQueryState<InfiniteData<OrderList>>(ORDERS_QUERY_KEY);
   return useQuery({
     queryKey: getOrderQueryKey(orderId),
-    enabled: useIsSignedIn(),
+    enabled: useIsSignedIn() && orderId !== '',
+    initialData: () =>
+      list?.data?.pages.flatMap((page) => page.items).find(({ id }) => id === orderId),
+    initialDataUpdatedAt: list?.dataUpdatedAt,
     refetchInterval: getPollInterval,
     queryFn: async () => (await api.get<Order>(getOrderPath(orderId))).data,
   });

@@ -5,6 +5,7 @@ import { toast } from 'sonner-native';
 
 import { useBankConfirmation } from './useBankConfirmation';
 import { cachePaymentRecord } from './usePaymentRecord';
+import { useResetOnSignIn } from './useResetOnSignIn';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { ApiError } from '../services/api/ApiError';
 import { submitPayment } from '../services/payments/clientKeys';
@@ -82,6 +83,8 @@ export function usePayment(): Payment {
       ]);
     },
   });
+
+  useResetOnSignIn(mutation);
 
   return {
     pay(attempt) {

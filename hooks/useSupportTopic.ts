@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useEsims } from './useEsims';
+import { useOptionalEsim } from './useEsims';
 import { useFormat } from './useFormat';
-import { useOrders } from './useOrders';
+import { useOrder } from './useOrders';
 import type { RootStackParamList } from '../types/navigation';
 import { describePlan, getCurrentPlan, getEsimTitle } from '../utils/esimSummary';
 
@@ -18,8 +18,8 @@ export function useSupportTopic({ orderId, esimId }: RootStackParamList['Support
   SupportTopic | undefined {
   const { t } = useTranslation();
   const format = useFormat();
-  const esim = useEsims().data?.find(({ id }) => id === esimId);
-  const order = useOrders().data?.find(({ id }) => id === orderId);
+  const esim = useOptionalEsim(esimId);
+  const order = useOrder(orderId).data;
 
   if (order) {
     const name = order.destination.name[format.locale];

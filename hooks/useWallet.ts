@@ -23,7 +23,7 @@ export interface WalletSummary {
   transactions: WalletTransaction[];
 }
 
-export const WALLET_QUERY_KEY = ['account', 'wallet'];
+const WALLET_QUERY_KEY = ['account', 'wallet'];
 
 export function getDepositQueryKey(clientDepositKey: string): QueryKey {
   return ['account', 'deposit', clientDepositKey];

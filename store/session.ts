@@ -37,6 +37,4 @@ export const { signedIn, signedOut, deletionResponseLost, accountLoaded, clockOf
   sessionSlice.actions;
 
 /** Slices that outlive a sign-out remove the user's data on this action. */
-export const accountDeleted = createAction<{ userId: string } | undefined>(
-  'session/accountDeleted',
-);
+export const accountDeleted = createAction('session/accountDeleted');

@@ -13,7 +13,6 @@ export type Esim = Schemas['Esim'];
 export type EsimList = Schemas['EsimList'];
 export type EsimPlan = Schemas['EsimPlan'];
 export type Locale = Schemas['Locale'];
-export type LocalizedText = Schemas['LocalizedText'];
 export type Notification = Schemas['Notification'];
 export type NotificationList = Schemas['NotificationList'];
 export type Order = Schemas['Order'];

@@ -49,3 +49,16 @@ export function describeRemainingData(esim: Esim, t: TFunction, format: Formatte
 export function describePlan(terms: PlanTerms, t: TFunction, format: Formatter): string {
   return `${format.formatAllowance(terms)} · ${t('common.days', { count: terms.validityDays })}`;
 }
+
+/** "2 GB a day at full speed, then 512 kbit/s", or null for a data package. */
+export function describeDailyAllowance(
+  { fullSpeedMBPerDay, throttledKbps }: PlanTerms,
+  t: TFunction,
+  format: Formatter,
+): string | null {
+  if (fullSpeedMBPerDay === null || throttledKbps === null) return null;
+  return t('shop.plan.dailyAllowance', {
+    data: format.formatData(fullSpeedMBPerDay),
+    speed: format.formatSpeed(throttledKbps),
+  });
+}

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Locale, PlanTerms } from '../types/models';
 
-export const MB_PER_GB = 1000;
+const MB_PER_GB = 1000;
 
 /** British English gives day-first dates and a 24-hour clock, like the other four languages. */
 const LANGUAGE_TAGS: Record<Locale, string> = {
@@ -25,6 +25,8 @@ export interface Formatter {
   formatData(megabytes: number): string;
   /** "5 GB" or "Unlimited". */
   formatAllowance(plan: Pick<PlanTerms, 'dataMB'>): string;
+  /** "512 kbit/s". */
+  formatSpeed(kilobitsPerSecond: number): string;
   /** "09:12". */
   formatTime(timestamp: Timestamp): string;
   /** "4 Feb", with the year unless it is the current one. */
@@ -97,6 +99,8 @@ export function createFormatter(locale: Locale, t: TFunction): Formatter {
     formatDay,
     formatNumber: (value) => numberFormat.format(value),
     formatAllowance: ({ dataMB }) => (dataMB === null ? t('common.unlimited') : formatData(dataMB)),
+    formatSpeed: (kilobitsPerSecond) =>
+      t('common.kilobitsPerSecond', { value: numberFormat.format(kilobitsPerSecond) }),
     formatLongDate: (timestamp) =>
       formatInstant(timestamp, { day: 'numeric', month: 'long', year: 'numeric' }),
     formatUtcDate: (timestamp) =>

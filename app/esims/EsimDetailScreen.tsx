@@ -27,7 +27,8 @@ export function EsimDetailScreen({ route }: ScreenProps<'EsimDetail'>): ReactEle
         {(esim) => (
           <>
             {isDelivered(esim) ? <UsageOverview esim={esim} /> : <UndeliveredState esim={esim} />}
-            <ActionList esim={esim} />
+            {/* A notification can replace the eSIM; its predecessor's sheets must not act on it. */}
+            <ActionList key={esim.id} esim={esim} />
           </>
         )}
       </QueryState>

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoverFan } from '../../components/destination/CoverFan';
+import { DayHeading } from '../../components/lists/DayHeading';
 import { OrderRow } from '../../components/orders/OrderRow';
 import {
   Button,
@@ -11,34 +11,14 @@ import {
   PagedList,
   QueryScreen,
   Screen,
-  Text,
 } from '../../components/ui';
-import { useFormat } from '../../hooks/useFormat';
 import { useOrders } from '../../hooks/useOrders';
-import type { Order } from '../../types/models';
 import type { ScreenProps } from '../../types/navigation';
 
 export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
   const query = useOrders();
   const title = t('orders.title');
-
-  function renderOrder(order: Order, index: number): ReactElement {
-    const previousOrder = query.data?.[index - 1];
-    const startsDay =
-      !previousOrder || !dayjs(order.createdAt).isSame(previousOrder.createdAt, 'day');
-    return (
-      <>
-        {startsDay && (
-          <Text variant="subheading" role="heading" className="pt-4">
-            {formatDay(order.createdAt)}
-          </Text>
-        )}
-        <OrderRow order={order} />
-      </>
-    );
-  }
 
   return (
     <QueryScreen title={title} query={query} skeletonHeights={[24, 64, 64, 64, 64]}>
@@ -48,7 +28,12 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactElemen
             <PagedList
               query={query}
               items={orders}
-              renderItem={renderOrder}
+              renderItem={(order, index) => (
+                <>
+                  <DayHeading items={orders} index={index} className="pt-4" />
+                  <OrderRow order={order} />
+                </>
+              )}
               header={<OfflineBanner query={query} />}
             />
           </Screen>

@@ -1,30 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { OrderLinks } from '../../components/orders/OrderLinks';
 import { ReceiptCard } from '../../components/orders/ReceiptCard';
 import { Button, Notice, OfflineBanner, QueryState, Screen } from '../../components/ui';
-import { useServices } from '../../contexts/RuntimeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useReceipt } from '../../hooks/useOrders';
-import type { Receipt } from '../../types/models';
+import { useReceiptSharing } from '../../hooks/useReceiptSharing';
 import type { ScreenProps } from '../../types/navigation';
-import { buildReceiptDocument } from '../../utils/receiptDocument';
 import { describeReceipt } from '../../utils/receiptText';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
   const { t } = useTranslation();
   const { orderId } = route.params;
-  const { sharing } = useServices();
   const format = useFormat();
   const query = useReceipt(orderId);
-  const pdfSharing = useMutation({
-    mutationFn: (receipt: Receipt) =>
-      sharing.sharePdf(buildReceiptDocument(receipt, t, format), `Landfall-${receipt.number}.pdf`),
-    onError: () => toast.error(t('orders.receipt.shareFailed')),
-  });
+  const pdfSharing = useReceiptSharing();
 
   const footer = query.data && (
     <Button

@@ -17,7 +17,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useDestinations, usePlans } from '../../hooks/useCatalog';
-import { useEsims } from '../../hooks/useEsims';
+import { useOptionalEsim } from '../../hooks/useEsims';
 import { useFormat } from '../../hooks/useFormat';
 import type { Plan } from '../../types/models';
 import type { ScreenProps } from '../../types/navigation';
@@ -35,7 +35,7 @@ export function DestinationScreen({ navigation, route }: ScreenProps<'Destinatio
   const { destinationId, esimId } = route.params;
   const plansQuery = usePlans(destinationId);
   const destination = useDestinations().data?.find(({ id }) => id === destinationId);
-  const esim = useEsims().data?.find(({ id }) => id === esimId);
+  const esim = useOptionalEsim(esimId);
   const name = (destination ?? esim?.destination)?.name[locale];
   const isTopUp = esimId !== undefined;
   const isTopUpRefused = esim?.canTopUp === false;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import type { Price } from '../../services/payments/paymentTokens';
 import type { DestinationSummary, PlanTerms } from '../../types/models';
+import { describeDailyAllowance } from '../../utils/esimSummary';
 import { DestinationFlag } from '../destination/DestinationFlag';
 import { Card, DashedRule, Text } from '../ui';
 
@@ -28,6 +29,7 @@ export function PlanSummary({
       ? t('checkout.networkCount', { count: plan.networks.length })
       : plan.networks.join(', ');
   const details = [t('common.days', { count: plan.validityDays }), networks].filter(Boolean);
+  const dailyAllowance = describeDailyAllowance(plan, t, format);
 
   return (
     <Card className="gap-3">
@@ -42,14 +44,9 @@ export function PlanSummary({
           </Text>
         </View>
       </View>
-      {plan.fullSpeedMBPerDay !== null && plan.throttledKbps !== null && (
+      {dailyAllowance !== null && (
         <Text variant="detail" color="muted">
-          {t('checkout.dailyAllowance', {
-            amount: format.formatData(plan.fullSpeedMBPerDay),
-            speed: t('common.kilobitsPerSecond', {
-              value: format.formatNumber(plan.throttledKbps),
-            }),
-          })}
+          {dailyAllowance}
         </Text>
       )}
       <DashedRule />

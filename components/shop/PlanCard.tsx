@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Plan } from '../../types/models';
+import { describeDailyAllowance } from '../../utils/esimSummary';
 import { Badge, Card, Icon, Text, type IconName } from '../ui';
 
 interface PlanFactProps {
@@ -27,9 +28,11 @@ function PlanFact({ icon, text, children }: PlanFactProps): ReactElement {
 
 export function PlanCard({ plan, onPress }: { plan: Plan; onPress(): void }): ReactElement {
   const { t } = useTranslation();
-  const { formatAllowance, formatData, formatMoney, formatNumber } = useFormat();
+  const format = useFormat();
+  const { formatAllowance, formatMoney } = format;
   const isNarrow = useIsNarrowScreen();
-  const { currency, fullSpeedMBPerDay, pricePerGBMinor, throttledKbps } = plan;
+  const { currency, pricePerGBMinor } = plan;
+  const dailyAllowance = describeDailyAllowance(plan, t, format);
   const unitPrice =
     pricePerGBMinor === null
       ? t('shop.plan.pricePerDay', {
@@ -65,15 +68,7 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress(): void }): Re
           {unitPrice}
         </Text>
       </View>
-      {fullSpeedMBPerDay !== null && throttledKbps !== null && (
-        <PlanFact
-          icon="speedometer-outline"
-          text={t('shop.plan.dailyAllowance', {
-            data: formatData(fullSpeedMBPerDay),
-            speed: t('common.kilobitsPerSecond', { value: formatNumber(throttledKbps) }),
-          })}
-        />
-      )}
+      {dailyAllowance !== null && <PlanFact icon="speedometer-outline" text={dailyAllowance} />}
       <PlanFact icon="cellular-outline" text={plan.networks.join(', ')}>
         {plan.has5G && <Badge tone="success" label="5G" />}
       </PlanFact>

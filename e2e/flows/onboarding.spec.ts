@@ -1,3 +1,4 @@
+import { findEnglishTexts } from '../support/englishText';
 import { expect, test } from '../support/fixtures';
 
 test('the chosen language stays after onboarding and a restart', async ({ app, page }) => {
@@ -8,6 +9,21 @@ test('the chosen language stays after onboarding and a restart', async ({ app, p
   await expect(page.getByRole('tab', { name: 'Meine eSIMs' })).toBeVisible();
   await app.restart();
   await expect(page.getByRole('tab', { name: 'Meine eSIMs' })).toBeVisible();
+});
+
+test('after German is chosen, no step of onboarding is English', async ({ app, page }) => {
+  await app.launch('/', { isFirstRun: true });
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await app.getButton('Weiter').click();
+  await app.getButton('Handy prüfen').click();
+  await page.getByRole('radio', { name: 'Ja' }).click();
+  // The earlier steps stay mounted, so this covers them too.
+  expect(await findEnglishTexts(page)).toEqual([]);
+
+  await app.getButton('Ergebnis anzeigen').click();
+
+  await expect(app.getButton('Tarife ansehen')).toBeVisible();
+  expect(await findEnglishTexts(page)).toEqual([]);
 });
 
 test('the check made during onboarding is saved', async ({ app, page }) => {

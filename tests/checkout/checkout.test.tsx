@@ -1,18 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import type { Esim } from '../../types/models';
 import { apiMock, disconnectApi } from '../support/apiMock';
 import {
   buildCompatibilityState,
   CHECKOUT_PATH,
   enterCard,
   payByCard,
-  pressControl,
   pressPay,
   renderCheckout,
-  typeText,
 } from '../support/checkoutSteps';
+import { mockEsims } from '../support/esimFactories';
 import {
   buildDestination,
   buildDestinationSummary,
@@ -22,17 +20,14 @@ import {
   buildPlan,
   buildPlanTerms,
 } from '../support/factories';
-import { listPostedBodies, mockPaymentApi } from '../support/paymentApi';
+import { mockPaymentApi } from '../support/paymentApi';
 import { buildWallet } from '../support/paymentFactories';
+import { enterText, getRequestBodies, pressControl } from '../support/userActions';
 
 const TOP_UP_PATH = `${CHECKOUT_PATH}?esimId=esim-1`;
 const TOP_UP_OPTION = { name: /^Top up existing eSIM/ };
 
 beforeEach(() => void mockPaymentApi());
-
-function mockEsim(overrides: Partial<Esim> = {}) {
-  apiMock.onGet('/esims').reply(200, buildPage([buildEsim(overrides)]));
-}
 
 test('the summary shows the plan and when it starts', async () => {
   await renderCheckout();
@@ -90,10 +85,10 @@ test('Google Pay is offered on Android only', async () => {
 
 test('an invalid card shows each field’s error', async () => {
   await renderCheckout();
-  await pressControl('radio', /^Card/);
-  await typeText('Card number', '4242 4242 4242 4241');
+  await pressControl(/^Card/, 'radio');
+  await enterText('Card number', '4242 4242 4242 4241');
 
-  await pressControl('button', 'Use this card');
+  await pressControl('Use this card');
 
   expect(screen.getAllByText(/^(Check the card|Enter a future date|Enter the 3)/)).toHaveLength(3);
 });
@@ -108,7 +103,7 @@ describe('the compatibility warning', () => {
 
       expect(screen.getByRole('checkbox')).not.toBeChecked();
       expect(screen.getAllByRole('button', { name: 'Pay €4.50' }).at(-1)).toBeDisabled();
-      expect(listPostedBodies()).toEqual([]);
+      expect(getRequestBodies('post', '/orders')).toEqual([]);
     },
   );
 
@@ -116,10 +111,10 @@ describe('the compatibility warning', () => {
     await renderCheckout({ state: buildCompatibilityState('not_compatible') });
     await payByCard();
 
-    await pressControl('checkbox', /^I understand/);
+    await pressControl(/^I understand/, 'checkbox');
     await pressPay();
 
-    expect(listPostedBodies()).toHaveLength(1);
+    expect(getRequestBodies('post', '/orders')).toHaveLength(1);
   });
 });
 
@@ -127,43 +122,43 @@ describe('For someone else', () => {
   beforeEach(async () => {
     await renderCheckout({ state: buildCompatibilityState('not_compatible') });
     await enterCard();
-    await pressControl('radio', /^For someone else/);
+    await pressControl(/^For someone else/, 'radio');
   });
 
   test('skips the warning and sends the trimmed label', async () => {
-    await typeText('Who is it for?', ' Ayşe ');
+    await enterText('Who is it for?', ' Ayşe ');
 
     await pressPay();
 
-    expect(listPostedBodies()).toMatchObject([{ label: 'Ayşe', esimId: null }]);
+    expect(getRequestBodies('post', '/orders')).toMatchObject([{ label: 'Ayşe', esimId: null }]);
   });
 
   test('needs a label', async () => {
-    await typeText('Who is it for?', '  ');
+    await enterText('Who is it for?', '  ');
 
     await pressPay();
 
     expect(screen.getByText(/^Enter a name/)).toBeOnTheScreen();
-    expect(listPostedBodies()).toEqual([]);
+    expect(getRequestBodies('post', '/orders')).toEqual([]);
   });
 });
 
 describe('a top-up', () => {
   test('sends the selected eSIM', async () => {
-    mockEsim();
+    mockEsims(buildEsim());
     await renderCheckout();
 
-    await pressControl('radio', TOP_UP_OPTION.name);
+    await pressControl(TOP_UP_OPTION.name, 'radio');
     await payByCard();
 
-    expect(listPostedBodies()).toMatchObject([{ esimId: 'esim-1' }]);
+    expect(getRequestBodies('post', '/orders')).toMatchObject([{ esimId: 'esim-1' }]);
   });
 
   test.each([
     ['cannot be topped up', { canTopUp: false }],
     ['is for another destination', { destination: buildDestinationSummary({ id: 'IT' }) }],
   ])('is not offered for an eSIM that %s', async (_, overrides) => {
-    mockEsim(overrides);
+    mockEsims(buildEsim(overrides));
 
     await renderCheckout();
 
@@ -171,7 +166,7 @@ describe('a top-up', () => {
   });
 
   test('is not offered for a plan that is not compatible', async () => {
-    mockEsim();
+    mockEsims(buildEsim());
     const plans = [buildPlan({ topUpCompatible: false })];
     apiMock.onGet('/destinations/JP/plans').reply(200, buildPage(plans));
 
@@ -181,7 +176,7 @@ describe('a top-up', () => {
   });
 
   test('of an expired eSIM does not turn into a new eSIM', async () => {
-    mockEsim({ state: 'expired', canTopUp: false });
+    mockEsims(buildEsim({ state: 'expired', canTopUp: false }));
 
     await renderCheckout({ path: TOP_UP_PATH });
 
@@ -196,7 +191,7 @@ describe('a top-up', () => {
       buildEsimPlan({ terms: buildPlanTerms({ type: 'unlimited' }) }),
     ],
   ])('replaces the start note with "%s"', async (note, plan) => {
-    mockEsim({ plans: [plan] });
+    mockEsims(buildEsim({ plans: [plan] }));
 
     await renderCheckout({ path: TOP_UP_PATH });
 

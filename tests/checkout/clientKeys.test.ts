@@ -11,8 +11,9 @@ import { accountDeleted } from '../../store/session';
 import type { Purchase } from '../../types/payments';
 import { apiMock } from '../support/apiMock';
 import { buildPage } from '../support/factories';
-import { listPostedBodies, mockPaymentApi } from '../support/paymentApi';
+import { mockPaymentApi } from '../support/paymentApi';
 import { launchSignedInRuntime, restartRuntime, settlePromise } from '../support/runtime';
+import { getRequestBodies } from '../support/userActions';
 
 const ORDER = {
   kind: 'order',
@@ -43,7 +44,7 @@ describe.each([
   const pay = (token = 'tok_approve', fields = {}) =>
     settlePromise(submitPayment(runtime, changePurchase(purchase, fields), async () => token));
   const listPostedKeys = () =>
-    listPostedBodies(path).map((body) => body.clientOrderKey ?? body.clientDepositKey);
+    getRequestBodies('post', path).map((body) => body.clientOrderKey ?? body.clientDepositKey);
 
   async function payWithLoss(loss: 'request' | 'response', token?: string) {
     paymentApi.nextLoss = loss;
@@ -127,7 +128,7 @@ describe.each([
 
     await pay('tok_approve');
 
-    const [firstBody, secondBody] = listPostedBodies(path);
+    const [firstBody, secondBody] = getRequestBodies('post', path);
     expect(secondBody).toEqual({ ...firstBody, paymentToken: 'tok_approve' });
   });
 
@@ -234,7 +235,7 @@ describe('stored keys', () => {
   test('deleting the account erases the keys', async () => {
     await payWithLoss(ORDER, 'request');
 
-    runtime.store.dispatch(accountDeleted({ userId: 'user-a' }));
+    runtime.store.dispatch(accountDeleted());
 
     expect(listStoredKeys()).toEqual([]);
   });
@@ -249,7 +250,7 @@ describe('stored keys', () => {
     const submission = settlePromise(submitPayment(runtime, ORDER, requestToken));
 
     await expect(submission).rejects.toMatchObject({ code: 'cancelled' });
-    expect(listPostedBodies()).toEqual([]);
+    expect(getRequestBodies('post', '/orders')).toEqual([]);
   });
 
   test.each([

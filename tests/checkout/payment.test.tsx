@@ -10,14 +10,14 @@ import {
   enterCard,
   fillCard,
   payByCard,
-  pressControl,
   pressPay,
   renderCheckout,
 } from '../support/checkoutSteps';
 import { buildPage, buildPlan } from '../support/factories';
-import { listPostedBodies, mockPaymentApi } from '../support/paymentApi';
+import { mockPaymentApi } from '../support/paymentApi';
 import { buildWallet } from '../support/paymentFactories';
 import { advanceTime } from '../support/renderApp';
+import { getRequestBodies, pressControl } from '../support/userActions';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(async () => ({})) }));
 
@@ -39,7 +39,7 @@ test('a card order carries the token and the price that was shown', async () => 
 
   await payByCard();
 
-  expect(listPostedBodies()).toEqual([
+  expect(getRequestBodies('post', '/orders')).toEqual([
     {
       clientOrderKey: expect.any(String),
       planId: 'JP-1GB-7D',
@@ -85,7 +85,7 @@ test('a double tap posts once', async () => {
   });
   await advanceTime(100);
 
-  expect(listPostedBodies()).toHaveLength(1);
+  expect(getRequestBodies('post', '/orders')).toHaveLength(1);
 });
 
 test('a decline stays on Checkout and keeps the card', async () => {
@@ -120,7 +120,7 @@ test.each([
   await payByCard();
 
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(listPostedBodies()).toEqual([]);
+  expect(getRequestBodies('post', '/orders')).toEqual([]);
 });
 
 test('a changed price is shown and not paid', async () => {
@@ -132,28 +132,30 @@ test('a changed price is shown and not paid', async () => {
 
   expect(screen.getByText(/^The price has changed/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay €5.00' })).toBeEnabled();
-  expect(listPostedBodies()).toHaveLength(1);
+  expect(getRequestBodies('post', '/orders')).toHaveLength(1);
 });
 
 test('a wallet order has no token', async () => {
   apiMock.onGet('/wallet').reply(200, buildWallet(450));
   await renderCheckout();
 
-  await pressControl('radio', /^Wallet/);
+  await pressControl(/^Wallet/, 'radio');
   await pressPay();
 
-  expect(listPostedBodies()).toMatchObject([{ method: 'wallet', paymentToken: null }]);
+  expect(getRequestBodies('post', '/orders')).toMatchObject([
+    { method: 'wallet', paymentToken: null },
+  ]);
 });
 
 test('Google Pay requests a token for the price', async () => {
   const requestToken = jest.fn(async () => 'google-token');
   await renderWithGooglePay(requestToken);
 
-  await pressControl('radio', 'Google Pay');
-  await pressControl('button', 'Google Pay');
+  await pressControl('Google Pay', 'radio');
+  await pressControl('Google Pay');
 
   expect(requestToken).toHaveBeenCalledWith(450, 'EUR');
-  expect(listPostedBodies()).toMatchObject([
+  expect(getRequestBodies('post', '/orders')).toMatchObject([
     { method: 'google_pay', paymentToken: 'google-token' },
   ]);
 });
@@ -161,10 +163,10 @@ test('Google Pay requests a token for the price', async () => {
 test('cancelling Google Pay posts nothing and shows no error', async () => {
   await renderWithGooglePay(async () => null);
 
-  await pressControl('radio', 'Google Pay');
-  await pressControl('button', 'Google Pay');
+  await pressControl('Google Pay', 'radio');
+  await pressControl('Google Pay');
 
-  expect(listPostedBodies()).toEqual([]);
+  expect(getRequestBodies('post', '/orders')).toEqual([]);
   expect(screen.queryByText(/charged|went wrong/)).toBeNull();
 });
 
@@ -184,7 +186,7 @@ test('Retry payment returns to Checkout with the card kept', async () => {
   await renderCheckout();
   await payByCard('timeout');
 
-  await pressControl('button', 'Retry payment');
+  await pressControl('Retry payment');
 
   expect(screen.getByText('Visa ending 0119')).toBeOnTheScreen();
 });
@@ -192,7 +194,7 @@ test('Retry payment returns to Checkout with the card kept', async () => {
 test('an outcome that arrives on a covered screen is shown at the next start', async () => {
   const { restartApp } = await renderCheckout();
   await payByCard('timeout');
-  await pressControl('button', 'Contact support');
+  await pressControl('Contact support');
   paymentApi.updateRecords({ status: 'completed' });
   await advanceTime(500);
 
@@ -252,7 +254,7 @@ describe('a lost response', () => {
     await restartApp('');
 
     expect(screen.getByText(READY_TITLE)).toBeOnTheScreen();
-    expect(listPostedBodies()).toHaveLength(1);
+    expect(getRequestBodies('post', '/orders')).toHaveLength(1);
   });
 });
 
@@ -264,5 +266,5 @@ test('a lost request is not sent again without a tap', async () => {
   await advanceTime(10_000);
   await restartApp();
 
-  expect(listPostedBodies()).toHaveLength(1);
+  expect(getRequestBodies('post', '/orders')).toHaveLength(1);
 });

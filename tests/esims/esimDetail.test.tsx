@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { createFakePush } from '../../dev/fakes/push';
 import type { Esim } from '../../types/models';
 import { apiMock } from '../support/apiMock';
 import {
@@ -11,7 +12,7 @@ import {
 } from '../support/esimFactories';
 import { buildEsim, buildEsimPlan } from '../support/factories';
 import { renderApp } from '../support/renderApp';
-import { enterText, pressControl } from '../support/userActions';
+import { enterText, pressControl, settleScreen } from '../support/userActions';
 
 function openDetail(esim: Esim) {
   mockEsims(esim);
@@ -105,6 +106,24 @@ describe('refund', () => {
     apiMock.onPost(REFUND_PATH).reply(status, body);
     await confirmRefund();
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('is not requested for another eSIM that a notification opens meanwhile', async () => {
+    const push = createFakePush();
+    const refundable = { refundableUntil: getRelativeTime(DAY_MS), refundAmountMinor: 450 };
+    mockEsims(
+      buildEsim(refundable),
+      buildEsim({ ...refundable, id: 'esim-2', orderId: 'order-2' }),
+    );
+    await renderApp({ path: 'esims/esim-1', isSignedIn: true, services: { push } });
+    await pressControl(/Get a refund/);
+
+    act(() => push.injectOpen({ id: 'message-1', kind: 'esim_ready', targetId: 'esim-2' }));
+    await settleScreen();
+    // The sheet is still sliding out.
+    await pressControl('Refund €4.50');
+
+    expect(apiMock.history.post.map(({ url }) => url)).not.toContain('/orders/order-2/refund');
   });
 
   test('can be retried after a lost response', async () => {

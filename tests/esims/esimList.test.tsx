@@ -13,16 +13,12 @@ import {
 } from '../support/esimFactories';
 import { buildEsim, buildPage } from '../support/factories';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { pressControl } from '../support/userActions';
+import { countRequests, pressControl } from '../support/userActions';
 
 const POLL_INTERVAL_MS = 30_000;
 
 function openList() {
   return renderApp({ path: 'esims', isSignedIn: true });
-}
-
-function countListRequests() {
-  return apiMock.history.get.filter(({ url }) => url === '/esims').length;
 }
 
 test('a guest sees the empty state with a way to sign in', async () => {
@@ -98,11 +94,11 @@ test('polling stops on another tab', async () => {
   await openList();
   fireEvent.press(screen.getByRole('tab', { name: 'Wallet' }));
   await advanceTime(100);
-  const requestCount = countListRequests();
+  const requestCount = countRequests('/esims');
 
   await advanceTime(2 * POLL_INTERVAL_MS);
 
-  expect(countListRequests()).toBe(requestCount);
+  expect(countRequests('/esims')).toBe(requestCount);
 });
 
 test('a failed first load offers a retry', async () => {

@@ -1,18 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 function launchFirstRun(languageCode = 'en') {
   (getLocales as jest.Mock).mockReturnValue([{ languageCode }]);
   return renderApp({ state: { preferences: {} } });
-}
-
-async function pressControl(name: string, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
 }
 
 test('preselects the device language', async () => {

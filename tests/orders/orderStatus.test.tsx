@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { Order } from '../../types/models';
 import { apiMock } from '../support/apiMock';
-import { pressControl } from '../support/checkoutSteps';
 import { buildEsim, buildPage } from '../support/factories';
 import { buildOrder } from '../support/paymentFactories';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { countRequests, pressControl } from '../support/userActions';
 
 function mockOrder(overrides: Partial<Order> = {}) {
   apiMock.onGet('/orders/order-1').reply(200, buildOrder(overrides));
@@ -14,10 +14,6 @@ function mockOrder(overrides: Partial<Order> = {}) {
 function renderOrder(overrides?: Partial<Order>) {
   mockOrder(overrides);
   return renderApp({ path: 'orders/order-1', isSignedIn: true });
-}
-
-function countRequests(url: string) {
-  return apiMock.history.get.filter((request) => request.url === url).length;
 }
 
 test.each<[Partial<Order>, string, RegExp]>([
@@ -93,7 +89,7 @@ test('a QR code that fails to load can be retried', async () => {
   await advanceTime(100);
   apiMock.onGet('/esims').reply(200, buildPage([buildEsim()]));
 
-  await pressControl('button', 'Try again');
+  await pressControl('Try again');
 
   expect(screen.getByTestId('qr-code')).toBeOnTheScreen();
 });

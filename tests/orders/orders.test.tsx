@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { apiMock, disconnectApi } from '../support/apiMock';
-import { pressControl } from '../support/checkoutSteps';
 import { buildPage } from '../support/factories';
 import { buildOrder, buildReceipt } from '../support/paymentFactories';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 const renderOrders = () => renderApp({ path: 'orders', isSignedIn: true });
 const renderReceipt = () => renderApp({ path: 'orders/order-1/receipt', isSignedIn: true });
@@ -49,6 +49,16 @@ test('orders are shown offline after a restart', async () => {
   expect(screen.getByText('Completed')).toBeOnTheScreen();
 });
 
+test('a listed order opens its status offline without an earlier visit', async () => {
+  apiMock.onGet('/orders').reply(200, buildPage([buildOrder({ status: 'provisioning' })]));
+  const { restartApp } = await renderOrders();
+  disconnectApi();
+
+  await restartApp('orders/order-1');
+
+  expect(screen.getByText('Preparing your Japan eSIM')).toBeOnTheScreen();
+});
+
 test('an order without a receipt opens its status', async () => {
   const order = buildOrder({
     status: 'failed',
@@ -59,7 +69,7 @@ test('an order without a receipt opens its status', async () => {
   apiMock.onGet('/orders/order-1').reply(200, order);
   await renderOrders();
 
-  await pressControl('button', /^Japan/);
+  await pressControl(/^Japan/);
 
   expect(screen.getByText('Payment declined')).toBeOnTheScreen();
 });
@@ -89,7 +99,7 @@ test('a refunded receipt is marked', async () => {
 test('Share PDF names the file after the receipt', async () => {
   const { services } = await renderReceipt();
 
-  await pressControl('button', 'Share PDF');
+  await pressControl('Share PDF');
 
   expect(services.sharing.sharePdf).toHaveBeenCalledWith(
     expect.stringContaining('traveller@example.com'),
@@ -101,7 +111,7 @@ test('a PDF that cannot be created is reported', async () => {
   const { services } = await renderReceipt();
   jest.mocked(services.sharing.sharePdf).mockRejectedValue(new Error('Printing failed'));
 
-  await pressControl('button', 'Share PDF');
+  await pressControl('Share PDF');
 
   expect(screen.getByText(/couldn’t create the PDF/)).toBeOnTheScreen();
 });

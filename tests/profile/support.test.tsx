@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock, disconnectApi } from '../support/apiMock';
-import {
-  buildDestinationSummary,
-  buildEsim,
-  buildPage,
-  buildPlanTerms,
-} from '../support/factories';
+import { mockEsims } from '../support/esimFactories';
+import { buildEsim } from '../support/factories';
+import { buildOrder } from '../support/paymentFactories';
 import { renderApp } from '../support/renderApp';
 import { enterText, getRequestBodies, pressControl } from '../support/userActions';
 
@@ -17,14 +14,8 @@ function renderSupport(query = '') {
 }
 
 beforeEach(() => {
-  const order = {
-    id: 'order-1',
-    destination: buildDestinationSummary(),
-    plan: buildPlanTerms(),
-    createdAt: '2027-01-08T10:00:00Z',
-  };
-  apiMock.onGet('/orders').reply(200, buildPage([order]));
-  apiMock.onGet('/esims').reply(200, buildPage([buildEsim({ label: 'Tokyo trip' })]));
+  apiMock.onGet('/orders/order-1').reply(200, buildOrder());
+  mockEsims(buildEsim({ label: 'Tokyo trip' }));
   apiMock.onPost('/support').reply(201, {});
 });
 

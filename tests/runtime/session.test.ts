@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { apiMock } from '../support/apiMock';
 import { buildEsim, buildPage } from '../support/factories';
 import {
@@ -10,10 +8,7 @@ import {
   settlePromise,
 } from '../support/runtime';
 import { createMemoryTokenStorage, createTestServices } from '../support/services';
-
-async function readAllRows() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
+import { readStorage } from '../support/storage';
 
 /** User A's request is answered with `status` and `body` only after user B has signed in. */
 async function switchUserDuringRequest(status: number, body: object) {
@@ -32,7 +27,7 @@ async function switchUserDuringRequest(status: number, body: object) {
 test('a response for the previous user is not stored', async () => {
   await switchUserDuringRequest(200, buildPage([buildEsim({ userId: 'user-a' })]));
 
-  expect(await readAllRows()).not.toContain('user-a');
+  expect(await readStorage()).not.toContain('user-a');
 });
 
 test("the next user's cache persists", async () => {
@@ -69,13 +64,13 @@ test('signing out erases stored activation codes', async () => {
 
   await settlePromise(runtime.session.end());
 
-  expect(await readAllRows()).not.toContain('SECRET-CODE');
+  expect(await readStorage()).not.toContain('SECRET-CODE');
 });
 
 test('the token is in no storage row', async () => {
   await launchSignedInRuntime();
 
-  expect(await readAllRows()).not.toContain('token-a');
+  expect(await readStorage()).not.toContain('token-a');
 });
 
 test('a keychain token without persisted state is a signed-out first run', async () => {

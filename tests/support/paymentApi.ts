@@ -9,12 +9,6 @@ const CHANGES_BY_TOKEN: Record<string, object> = {
   tok_3ds: { status: 'pending', nextActionUrl: 'https://bank.example/challenge' },
 };
 
-/** The bodies of the POST requests to `path`, oldest first. */
-export function listPostedBodies(path = '/orders') {
-  const requests = apiMock.history.post.filter((request) => request.url === path);
-  return requests.map((request) => JSON.parse(request.data));
-}
-
 /** Answers the order and deposit routes with one record for each client key. */
 export function mockPaymentApi() {
   const records = new Map<string, PaymentRecord>();

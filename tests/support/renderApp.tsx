@@ -23,7 +23,7 @@ export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-export async function writeSlice(name: string, state: object) {
+async function writeSlice(name: string, state: object) {
   const fields = Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)]);
   await AsyncStorage.setItem(`persist:${name}`, JSON.stringify(Object.fromEntries(fields)));
 }

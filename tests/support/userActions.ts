@@ -4,7 +4,7 @@ import { apiMock } from './apiMock';
 import { advanceTime } from './renderApp';
 
 /** Lets a request, a render and a sheet or screen transition finish. */
-async function settleScreen() {
+export async function settleScreen() {
   for (const milliseconds of [20, 20, 600]) await advanceTime(milliseconds);
 }
 
@@ -24,4 +24,9 @@ export function getRequestBodies(method: 'post' | 'patch', url: string) {
   return apiMock.history[method]
     .filter((request) => request.url === url)
     .map((request) => JSON.parse(request.data));
+}
+
+/** The number of GET requests to `url`. */
+export function countRequests(url: string) {
+  return apiMock.history.get.filter((request) => request.url === url).length;
 }

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterCard, payByCard, pressControl, typeText } from '../support/checkoutSteps';
-import { listPostedBodies, mockPaymentApi } from '../support/paymentApi';
+import { enterCard, payByCard } from '../support/checkoutSteps';
+import { mockPaymentApi } from '../support/paymentApi';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { enterText, getRequestBodies, pressControl } from '../support/userActions';
 
 let paymentApi: ReturnType<typeof mockPaymentApi>;
 
@@ -16,11 +17,13 @@ test.each([
   ['5', 500],
   ['500', 50_000],
 ])('the amount %j is deposited as %i', async (text, amountMinor) => {
-  await typeText('Amount', text);
+  await enterText('Amount', text);
 
   await payByCard();
 
-  expect(listPostedBodies('/wallet/deposits')).toMatchObject([{ amountMinor, method: 'card' }]);
+  expect(getRequestBodies('post', '/wallet/deposits')).toMatchObject([
+    { amountMinor, method: 'card' },
+  ]);
 });
 
 test.each([
@@ -30,16 +33,16 @@ test.each([
   ['1.000', /thousands or decimals/],
 ])('the amount %j is refused with %s', async (text, message) => {
   await enterCard();
-  await typeText('Amount', text);
+  await enterText('Amount', text);
 
-  await pressControl('button', 'Add funds');
+  await pressControl('Add funds');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(listPostedBodies('/wallet/deposits')).toEqual([]);
+  expect(getRequestBodies('post', '/wallet/deposits')).toEqual([]);
 });
 
 test('a decline keeps the amount', async () => {
-  await typeText('Amount', '20');
+  await enterText('Amount', '20');
 
   await payByCard('decline');
 
@@ -48,7 +51,7 @@ test('a decline keeps the amount', async () => {
 });
 
 test('a pending deposit is polled until it completes', async () => {
-  await typeText('Amount', '20');
+  await enterText('Amount', '20');
   await payByCard('timeout');
 
   paymentApi.updateRecords({ status: 'completed' });

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { apiMock } from '../support/apiMock';
-import { pressControl } from '../support/checkoutSteps';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 const SUMMARY = {
   code: 'K7QF49XW',
@@ -30,7 +30,7 @@ test('the counts and the commission are shown', async () => {
 test('Copy copies the code alone', async () => {
   await renderReferral();
 
-  await pressControl('button', 'Copy');
+  await pressControl('Copy');
 
   expect(setStringAsync).toHaveBeenCalledWith('K7QF49XW');
 });
@@ -38,7 +38,7 @@ test('Copy copies the code alone', async () => {
 test('Share sends a link that carries the code', async () => {
   const { services } = await renderReferral();
 
-  await pressControl('button', 'Share');
+  await pressControl('Share');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     expect.stringContaining('landfall://sign-in?referralCode=K7QF49XW'),

@@ -11,7 +11,7 @@ import { InstallNotices } from '../InstallNotices';
 /** Explains the state of a delivered eSIM. A running data package needs no explanation. */
 export function StateNotice({ esim }: { esim: Esim }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatNumber, formatTime } = useFormat();
+  const { formatSpeed, formatTime } = useFormat();
 
   if (isRefundPending(esim) || esim.state === 'expired') return <InstallNotices esim={esim} />;
   if (esim.state === 'installed') {
@@ -29,8 +29,7 @@ export function StateNotice({ esim }: { esim: Esim }): ReactElement | null {
   if (!esim.isThrottled) {
     return <Notice icon="refresh-outline" text={t('esims.detail.resetsAt', { time })} />;
   }
-  const value = formatNumber(getCurrentPlan(esim).terms.throttledKbps ?? 0);
-  const speed = t('common.kilobitsPerSecond', { value });
+  const speed = formatSpeed(getCurrentPlan(esim).terms.throttledKbps ?? 0);
   return (
     <Notice tone="warning" icon="speedometer-outline" text={t('esims.status.throttled')}>
       <Text variant="detail" color="warning" className="-mt-1.5">
