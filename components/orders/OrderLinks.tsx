@@ -29,7 +29,7 @@ export function OrderLinks({ orderId, otherScreen }: OrderLinksProps): ReactElem
         />
       )}
       <ListRow
-        leading={<IconCircle name="help-buoy-outline" />}
+        leading={<IconCircle name="chatbubbles-outline" />}
         title={t('common.contactSupport')}
         hasDivider={false}
         onPress={() => navigation.navigate('Support', { orderId })}

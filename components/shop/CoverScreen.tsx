@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, shadows } from '../../constants/theme';
@@ -12,10 +12,12 @@ import { DestinationCover } from '../destination/DestinationCover';
 import { IconButton, Text } from '../ui';
 
 /** Heights below the top safe area. */
-const COVER_HEIGHT = 220;
+const MAX_COVER_HEIGHT = 220;
 const HEADER_HEIGHT = 60;
 const SHEET_OVERLAP = 24;
-const COLLAPSE_OFFSET = COVER_HEIGHT - SHEET_OVERLAP - HEADER_HEIGHT;
+
+/** Leaves room for the plans on a short screen. */
+const MAX_COVER_FRACTION = 0.26;
 
 interface CoverScreenProps {
   destinationId: string;
@@ -38,6 +40,8 @@ export function CoverScreen({
   const refreshProps = usePullToRefresh(onRefresh);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [overscrollColor] = getGradient(destinationId);
+  const coverHeight = Math.min(MAX_COVER_HEIGHT, useWindowDimensions().height * MAX_COVER_FRACTION);
+  const collapseOffset = coverHeight - SHEET_OVERLAP - HEADER_HEIGHT;
 
   return (
     <View className="flex-1 bg-surface">
@@ -71,9 +75,7 @@ export function CoverScreen({
         contentContainerClassName="grow"
         tabIndex={0}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
-        }
+        onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset)}
         refreshControl={
           <RefreshControl
             tintColor={colors.inverse}
@@ -85,7 +87,7 @@ export function CoverScreen({
         <DestinationCover
           destinationId={destinationId}
           outlinePlacement="right"
-          style={{ height: insets.top + COVER_HEIGHT }}
+          style={{ height: insets.top + coverHeight }}
         />
         <View
           className="grow gap-3 rounded-t-sheet bg-surface px-gutter pt-5"

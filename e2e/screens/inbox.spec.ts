@@ -24,6 +24,7 @@ test('inbox: loading, then offline without a cache', async ({
   await app.launch('/inbox', { account: await server.signIn() });
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('inbox-loading');
+  await app.goOffline();
   await expect(app.getText(t('common.queryFailure.offline.title'))).toBeVisible();
   await captureScreen('inbox-offline-no-cache');
 });

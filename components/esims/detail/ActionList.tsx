@@ -49,7 +49,7 @@ export function ActionList({ esim }: { esim: Esim }): ReactElement {
       <RefundRow esim={esim} onContactSupport={openSupport} />
       <ListRow
         title={t('common.contactSupport')}
-        leading={<IconCircle name="chatbubble-ellipses-outline" />}
+        leading={<IconCircle name="chatbubbles-outline" />}
         hasDivider={false}
         onPress={openSupport}
       />

@@ -35,7 +35,7 @@ SHORT_NAMES = {
 
 INSTALL_NOTICES = {
     "TR": LocalizedText(
-        tr="eSIM’inizi Türkiye’ye gelmeden önce kurun. Ülke içinde kurulum engellenebilir.",
+        tr="eSIM’ini Türkiye’ye gelmeden önce kur. Ülke içinde kurulum engellenebilir.",
         en="Install your eSIM before you arrive in Türkiye. Installing it there may be blocked.",
         es="Instala tu eSIM antes de llegar a Turquía. Allí la instalación puede estar bloqueada.",
         fr="Installez votre eSIM avant d’arriver en Turquie. Sur place, cela peut être bloqué.",
