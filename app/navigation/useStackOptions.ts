@@ -1,4 +1,5 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 export function useStackOptions(): StackNavigationOptions {
@@ -7,5 +8,7 @@ export function useStackOptions(): StackNavigationOptions {
     headerShown: false,
     cardStyle: { flex: 1 },
     animation: isMotionReduced ? 'none' : 'default',
+    // By default, turning the animation off also turns off the swipe back.
+    gestureEnabled: Platform.OS === 'ios',
   };
 }

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../ui';
 
 /** Announces each new title, since the status changes without any action of the user. */
@@ -11,7 +12,7 @@ export function StatusHeading({
   title: string;
   message: string;
 }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <View className="gap-1 py-1">
       <Text variant="headline" role="heading" className="text-center">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { colors, fonts, shadows } from '../../constants/theme';
-import { Icon, IconButton } from '../ui';
+import { Icon, IconButton, SELECTION_COLORS } from '../ui';
 
 const MAX_QUERY_LENGTH = 80;
 
@@ -27,7 +27,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
-        selectionColor={colors['brand-fill']}
+        {...SELECTION_COLORS}
         value={query}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}

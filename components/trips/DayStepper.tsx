@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import { colors, fonts } from '../../constants/theme';
 import { MAX_SEGMENT_DAYS } from '../../utils/trip';
-import { IconButton } from '../ui';
+import { IconButton, SELECTION_COLORS } from '../ui';
 
 interface DayStepperProps {
   country: string;
@@ -40,7 +40,7 @@ export function DayStepper({ country, dayCount, onChange }: DayStepperProps): Re
         returnKeyType="done"
         selectTextOnFocus
         maxFontSizeMultiplier={1.3}
-        selectionColor={colors['brand-fill']}
+        {...SELECTION_COLORS}
         style={{
           width: 44,
           height: 44,

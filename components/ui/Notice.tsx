@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface NoticeProps {
   icon: IconName;
@@ -15,9 +16,11 @@ interface NoticeProps {
 
 export function Notice({ icon, text, tone = 'brand', children }: NoticeProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? text : undefined);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       className={`flex-row gap-3 rounded-field px-3.5 py-3 ${backgroundClass}`}
     >
       <Icon name={icon} color={color} />

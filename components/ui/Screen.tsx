@@ -22,7 +22,12 @@ export function Screen({ title, action, footer, ...bodyProps }: ScreenProps): Re
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise stay as a gap above it.
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
+    >
       <View
         className="flex-1 bg-surface"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 
 export interface ScreenBodyProps {
@@ -18,9 +19,12 @@ export function ScreenBody({
   isScrollable = true,
 }: ScreenBodyProps): ReactElement {
   const refreshProps = usePullToRefresh(onRefresh);
+  const scrollProps = useFocusedInputScroll();
   if (!isScrollable) return <View className="flex-1">{children}</View>;
   return (
     <ScrollView
+      {...scrollProps}
+      scrollEventThrottle={16}
       className="flex-1"
       contentContainerClassName="grow gap-3 px-gutter pb-10 pt-1"
       keyboardShouldPersistTaps="handled"

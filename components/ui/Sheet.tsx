@@ -4,14 +4,24 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { useSheetModality } from './SheetProvider';
 import { Text } from './Text';
 import { colors } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface SheetProps {
   isOpen: boolean;
@@ -21,11 +31,21 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Screen readers skip it: its default label is English, and the sheet has a Close button. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
+  );
 }
 
-/** Presents itself on mount. The library closes it with an animation on unmount. */
+/** Presents itself on mount, and closes with an animation on unmount. */
 function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -34,6 +54,14 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
     onClose();
     return true;
   });
+
+  useSheetModality();
+  useAnnouncement(title);
+
+  // The library's own close on unmount is cancelled by the keyboard hiding, which leaves the sheet
+  // mounted off screen; `dismiss` is not. The ref is still set in the cleanup of a layout effect.
+  const dismissModal = useEffectEvent(() => modalRef.current?.dismiss());
+  useLayoutEffect(() => () => dismissModal(), []);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -74,6 +102,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           className="gap-3 px-gutter pt-2"
           style={{ paddingBottom: insets.bottom + 20 }}
         >
@@ -96,5 +125,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
  * called after a swipe had closed it, or if it rendered while it was closing.
  */
 export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
-  return isOpen ? <OpenSheet {...props} /> : null;
+  // A notification, a link or a recovered payment can open another screen beneath the sheet.
+  const isFocused = useIsFocused();
+  return isOpen && isFocused ? <OpenSheet {...props} /> : null;
 }

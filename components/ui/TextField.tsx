@@ -3,8 +3,10 @@ import { useRef, useState, type ReactElement, type ReactNode, type RefObject } f
 import { Platform, Pressable, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from './Icon';
+import { SELECTION_COLORS } from './selectionColors';
 import { Text } from './Text';
 import { colors, fonts } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -33,6 +35,7 @@ export function TextField({
   const isInNativeSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
   const Input = (isInNativeSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
   const focusClass = isFocused ? 'border-brand' : 'border-outline';
+  useAnnouncement(error);
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -49,8 +52,9 @@ export function TextField({
           <Input
             ref={ref}
             aria-label={label}
+            accessibilityHint={error ?? hint}
             placeholderTextColor={colors.muted}
-            selectionColor={colors['brand-fill']}
+            {...SELECTION_COLORS}
             style={{
               minHeight: inputProps.multiline ? 132 : 28,
               padding: 0,

@@ -1,9 +1,16 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress(): void;
+}
+
+/** On Android, `selectionAsync` vibrates for 50 ms and ignores the touch feedback setting. */
+function playTapHaptic(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : selectionAsync();
 }
 
 /** The base of every control: a role, a pressed state and haptic feedback. */
@@ -14,7 +21,7 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   function handlePress(): void {
-    void selectionAsync();
+    void playTapHaptic();
     onPress();
   }
 
