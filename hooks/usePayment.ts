@@ -19,6 +19,7 @@ import {
 import { invalidatePrivateQueries } from '../services/queryClient';
 import { clientKeyReleased } from '../store/pendingPayments';
 import type { Purchase } from '../types/payments';
+import { getPaymentErrorMessage } from '../utils/errorMessage';
 import { getClientKey, getPaymentOutcome } from '../utils/paymentRecords';
 import { getStatusRoute } from '../utils/paymentRoutes';
 
@@ -75,6 +76,10 @@ export function usePayment(): Payment {
       showSubmission(await submitPayment(runtime, purchase, requestToken), isForSomeoneElse);
     },
     async onError(error) {
+      // The form shows the error, unless the user went back during the payment.
+      const message = getPaymentErrorMessage(error, t);
+      if (message !== null && !navigation.isFocused()) toast.error(message);
+
       // A refusal means that the price, balance or eSIM on the form is out of date.
       if (!(error instanceof ApiError && error.status === 422)) return;
       await Promise.all([

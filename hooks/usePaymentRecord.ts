@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
 import { getOrderQueryKey } from './useOrders';
 import { useAppDispatch } from './useStore';
 import { getDepositQueryKey } from './useWallet';
+import { isInForeground, subscribeToAppState } from '../services/foreground';
 import { invalidatePrivateQueries } from '../services/queryClient';
 import { clientKeyReleased } from '../store/pendingPayments';
 import type { PaymentRecord } from '../types/payments';
@@ -23,6 +24,7 @@ export function cachePaymentRecord(queryClient: QueryClient, record: PaymentReco
 export function useShownPaymentRecord(record: PaymentRecord): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isAppVisible = useSyncExternalStore(subscribeToAppState, isInForeground);
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
   const clientKey = getClientKey(record);
@@ -33,12 +35,12 @@ export function useShownPaymentRecord(record: PaymentRecord): void {
   );
 
   useEffect(() => {
-    // A covered or closing screen still polls, but the user does not see its outcome.
-    if (!isFocused) return;
+    // An outcome also reaches a covered screen and an app in the background, where nobody sees it.
+    if (!isFocused || !isAppVisible) return;
     // Going back must not lead to a Pay button for what has just been paid.
     if (outcome === 'charged') removeForm();
     if (outcome !== 'pending') dispatch(clientKeyReleased(clientKey));
-  }, [clientKey, outcome, isFocused, dispatch]);
+  }, [clientKey, outcome, isFocused, isAppVisible, dispatch]);
 
   useEffect(() => {
     if (isSettled) void invalidatePrivateQueries(queryClient);

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { ApiError, getErrorCode } from '../services/api/ApiError';
+import { PaymentError } from '../services/payments/PaymentError';
 
 function getRetryMessage(retryAfterSeconds: number, t: TFunction): string {
   const minutes = Math.ceil(retryAfterSeconds / 60);
@@ -16,4 +17,10 @@ export function getErrorMessage(error: unknown, t: TFunction): string {
   }
   const messages: Partial<Record<string, string>> = t('errors', { returnObjects: true });
   return messages[getErrorCode(error)] ?? t('errors.unknown');
+}
+
+/** The message of a failed Pay tap, or null if the user cancelled it. */
+export function getPaymentErrorMessage(error: Error, t: TFunction): string | null {
+  if (!(error instanceof PaymentError)) return getErrorMessage(error, t);
+  return error.code === 'cancelled' ? null : t(`checkout.errors.${error.code}`);
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentError } from '../../services/payments/PaymentError';
-import { Button, ErrorNotice, Notice } from '../ui';
+import { getPaymentErrorMessage } from '../../utils/errorMessage';
+import { Button, Notice } from '../ui';
 
 interface PaymentErrorNoticeProps {
   error: Error | null;
@@ -16,11 +17,12 @@ export function PaymentErrorNotice({
   onChangeCard,
 }: PaymentErrorNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  if (!(error instanceof PaymentError)) return <ErrorNotice error={error} />;
-  if (error.code === 'cancelled') return null;
-  const isAboutCard = error.code === 'declined' || error.code === 'cardRefused';
+  const message = error && getPaymentErrorMessage(error, t);
+  if (message === null) return null;
+  const isAboutCard =
+    error instanceof PaymentError && (error.code === 'declined' || error.code === 'cardRefused');
   return (
-    <Notice tone="danger" icon="alert-circle-outline" text={t(`checkout.errors.${error.code}`)}>
+    <Notice tone="danger" icon="alert-circle-outline" text={message}>
       {isAboutCard && onChangeCard && (
         <Button
           variant="link"
