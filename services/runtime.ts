@@ -6,6 +6,7 @@ import { toast } from 'sonner-native';
 
 import { createAuthenticatedClient, createPublicClient, type ApiClientOptions } from './api/client';
 import { startConnectivityMonitor } from './connectivityMonitor';
+import { waitForForeground } from './foreground';
 import { connectOfflineCache, createQueryClient } from './queryClient';
 import { Session } from './session';
 import type { Services } from './types';
@@ -26,8 +27,10 @@ export interface Runtime {
   stop(): void;
 }
 
-/** Reads local state only, so that the app starts without a network. */
+/** Reads local state only, so that the app starts without a network. Rejects if that read fails. */
 export async function startRuntime(services: Services): Promise<Runtime> {
+  // iOS mounts the app for the background task too, possibly while storage is still locked.
+  await waitForForeground();
   const { store, persistor } = await openStore();
   const queryClient = createQueryClient();
   const i18n = createI18n(store.getState().preferences.locale);
@@ -41,7 +44,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   };
   const publicApi = createPublicClient(clientOptions);
   const api = createAuthenticatedClient(clientOptions, {
-    getToken: () => session.getToken(),
+    loadToken: () => session.loadToken(),
     getAbortSignal: () => session.getAbortSignal(),
     onRejected: () => {
       void session.end();

@@ -31,12 +31,25 @@ export class Session {
     return this.abortController.signal;
   }
 
-  /** A session needs both halves: the iOS keychain keeps the token across a reinstall. */
+  /** Reads the keychain unless the token is in memory. Rejects if the keychain is unavailable. */
+  async loadToken(): Promise<string | null> {
+    const signal = this.getAbortSignal();
+    if (this.token === null && !signal.aborted) {
+      const storedToken = await this.dependencies.tokenStorage.getToken();
+      if (!signal.aborted) this.token ??= storedToken;
+    }
+    return this.token;
+  }
+
+  /**
+   * The persisted user id decides, because the iOS keychain keeps the token across a reinstall.
+   * Without a readable token the cached QR codes remain; only the server's 401 ends the session.
+   */
   async restore(): Promise<void> {
-    const { store, tokenStorage } = this.dependencies;
-    const token = store.getState().session.userId ? await tokenStorage.getToken() : null;
-    if (token) this.activate(token);
-    else await this.end();
+    if (this.dependencies.store.getState().session.userId === null) return this.end();
+    this.activate(null);
+    // Each request tries again.
+    await this.loadToken().catch(() => null);
   }
 
   async begin(token: string, userId: string): Promise<void> {
@@ -60,10 +73,11 @@ export class Session {
       queryClient.removeQueries({ queryKey: [partition] });
     }
     store.dispatch(signedOut());
-    await Promise.all([tokenStorage.deleteToken(), persistor.flush()]);
+    // A token that could not be deleted is unused without a user id; the next start tries again.
+    await Promise.all([tokenStorage.deleteToken().catch(() => undefined), persistor.flush()]);
   }
 
-  private activate(token: string): void {
+  private activate(token: string | null): void {
     this.token = token;
     this.abortController = new AbortController();
   }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type Persistor } from 'redux-persist';
+import { persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
 
 import { arrivalChecklistSlice } from './arrivalChecklist';
 import { compatibilitySlice } from './compatibility';
@@ -15,15 +15,14 @@ import { tripSlice } from './trip';
 /** A change to the shape of persisted state needs a new version and a `migrate` function. */
 const STORAGE_VERSION = 1;
 
-/** Stores the reducer's state in its own row, `persist:<key>`. */
-function persistSlice<State>(key: string, reducer: Reducer<State>): Reducer<State> {
-  // With the default timeout, a slow read is taken for empty state and then overwritten.
-  const config = { key, storage: AsyncStorage, version: STORAGE_VERSION, timeout: 0 };
-  return persistReducer(config, reducer) as unknown as Reducer<State>;
-}
-
 // A persisted reducer is bound to one store, so each store needs its own reducers.
-function createRootReducer() {
+function createRootReducer(storage: Storage) {
+  /** Stores the reducer's state in its own row, `persist:<key>`. */
+  function persistSlice<State>(key: string, reducer: Reducer<State>): Reducer<State> {
+    const config = { key, storage, version: STORAGE_VERSION };
+    return persistReducer(config, reducer) as unknown as Reducer<State>;
+  }
+
   return combineReducers({
     connectivity: connectivitySlice.reducer,
     session: persistSlice('session', sessionSlice.reducer),
@@ -45,10 +44,21 @@ function createRootReducer() {
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppStore = Store<RootState>;
 
-/** Resolves once the persisted state has been read. */
-export function openStore(): Promise<{ store: AppStore; persistor: Persistor }> {
+/**
+ * redux-persist takes a failed or slow read for empty state and then overwrites the row, so every
+ * row is read before it starts.
+ */
+async function preloadStorage(): Promise<Storage> {
+  const rows = new Map<string, string | null>();
+  const keys = await AsyncStorage.getAllKeys();
+  await Promise.all(keys.map(async (key) => rows.set(key, await AsyncStorage.getItem(key))));
+  return { ...AsyncStorage, getItem: async (key) => rows.get(key) };
+}
+
+/** Resolves with the persisted state. If a row cannot be read, it rejects and writes nothing. */
+export async function openStore(): Promise<{ store: AppStore; persistor: Persistor }> {
   const store = configureStore({
-    reducer: createRootReducer(),
+    reducer: createRootReducer(await preloadStorage()),
     // These checks reject redux-persist's actions and walk the whole cache on every dispatch.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),

@@ -31,7 +31,10 @@ export interface CacheState {
 
 export const queryCached = createAction<CacheEntry>('offlineCache/queryCached');
 
-function insertEntry(entries: readonly CacheEntry[], newEntry: CacheEntry): CacheEntry[] {
+function insertEntry(entries: CacheEntry[], newEntry: CacheEntry): CacheEntry[] {
+  // An unreadable row would stop every later start, so the earlier copy of the query stays.
+  if (newEntry.jsonLength > MAX_PARTITION_LENGTH) return entries;
+
   const keptEntries = [newEntry];
   let totalLength = newEntry.jsonLength;
   for (const entry of entries) {

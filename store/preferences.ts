@@ -9,12 +9,13 @@ interface PreferencesState {
   hasCompletedOnboarding: boolean;
 }
 
-function getInitialState(): PreferencesState {
+export function getDeviceLocale(): Locale {
   const deviceLanguage = getLocales()[0]?.languageCode;
-  return {
-    locale: LOCALES.find((locale) => locale === deviceLanguage) ?? 'en',
-    hasCompletedOnboarding: false,
-  };
+  return LOCALES.find((locale) => locale === deviceLanguage) ?? 'en';
+}
+
+function getInitialState(): PreferencesState {
+  return { locale: getDeviceLocale(), hasCompletedOnboarding: false };
 }
 
 export const preferencesSlice = createSlice({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
+import { ErrorBoundary } from '../../components/failures/ErrorBoundary';
 import { useIsSignedIn } from '../../hooks/useSession';
 import type { RootStackParamList } from '../../types/navigation';
 import { SignInScreen } from '../auth/SignInScreen';
@@ -37,7 +38,14 @@ export function RootNavigator(): ReactElement {
   const isSignedIn = useIsSignedIn();
   const screenOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator
+      screenOptions={screenOptions}
+      screenLayout={({ route, navigation, children }) => (
+        <ErrorBoundary onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>
+          {children}
+        </ErrorBoundary>
+      )}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Destination" component={DestinationScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />

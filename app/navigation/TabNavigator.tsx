@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { ErrorBoundary } from '../../components/failures/ErrorBoundary';
 import { TabBar } from '../../components/navigation/TabBar';
 import type { TabParamList } from '../../types/navigation';
 import { EsimsScreen } from '../esims/EsimsScreen';
@@ -13,7 +14,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+    >
       <Tab.Screen name="Shop" component={ShopScreen} />
       <Tab.Screen name="Wallet" component={WalletScreen} />
       <Tab.Screen name="Esims" component={EsimsScreen} />

@@ -30,6 +30,8 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>): Re
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const isOffline = useIsOffline();
+  // A link can add any other parameter.
+  const { orderId, esimId } = route.params ?? {};
   const topic = useSupportTopic(route.params);
   const request = useSendSupportRequest();
   const messageRef = useRef<TextInput>(null);
@@ -38,7 +40,7 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>): Re
     useFormik<SupportValues>({
       initialValues: { subject: '', message: '' },
       validationSchema: schema,
-      onSubmit: (typedValues) => request.mutate({ ...schema.cast(typedValues), ...route.params }),
+      onSubmit: (typedValues) => request.mutate({ ...schema.cast(typedValues), orderId, esimId }),
     });
 
   const suggestedSubject = topic?.subject ?? '';

@@ -12,7 +12,7 @@ export interface ApiClientOptions {
 }
 
 export interface Credentials {
-  getToken(): string | null;
+  loadToken(): Promise<string | null>;
   /** Aborts when the current session ends. */
   getAbortSignal(): AbortSignal;
   onRejected(): void;
@@ -41,8 +41,9 @@ export function createPublicClient({
       onConnectivityChange(false);
       return response;
     },
-    (error: AxiosError<ErrorResponse>) => {
-      if (error.code === axios.AxiosError.ERR_CANCELED) throw error;
+    (error: AxiosError<ErrorResponse> | ApiError) => {
+      // A cancellation or a failure before the request was sent says nothing about the connection.
+      if (error instanceof ApiError || error.code === axios.AxiosError.ERR_CANCELED) throw error;
       const apiError = convertError(error);
       onConnectivityChange(apiError.status === null || apiError.status >= 500);
       throw apiError;
@@ -60,9 +61,12 @@ export function createAuthenticatedClient(
   credentials: Credentials,
 ): AxiosInstance {
   const client = createPublicClient(options);
-  client.interceptors.request.use((config) => {
-    config.headers.setAuthorization(`Bearer ${credentials.getToken()}`);
+  client.interceptors.request.use(async (config) => {
     config.signal = credentials.getAbortSignal();
+    const token = await credentials.loadToken().catch((error: Error) => {
+      throw new ApiError('unknown', null, `The session token could not be read: ${error.message}`);
+    });
+    if (token !== null) config.headers.setAuthorization(`Bearer ${token}`);
     return config;
   });
   client.interceptors.response.use(undefined, (error: unknown) => {

@@ -74,7 +74,16 @@ test('the oldest plans are evicted when their row is full', async () => {
 
 test('a full row of plans does not evict eSIMs', async () => {
   const runtime = await launchWithCachedEsim();
-  runtime.queryClient.setQueryData(['plans', 'JP'], 'x'.repeat(MAX_PARTITION_LENGTH));
+  runtime.queryClient.setQueryData(['plans', 'JP'], 'x'.repeat(MAX_PARTITION_LENGTH - '""'.length));
+
+  const restarted = await restartRuntime(runtime);
+
+  expect(restarted.queryClient.getQueryData(['esims'])).toEqual([esim]);
+});
+
+test('a result that is larger than a row leaves the earlier copy stored', async () => {
+  const runtime = await launchWithCachedEsim();
+  runtime.queryClient.setQueryData(['esims'], 'x'.repeat(MAX_PARTITION_LENGTH));
 
   const restarted = await restartRuntime(runtime);
 

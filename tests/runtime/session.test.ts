@@ -82,3 +82,13 @@ test('a keychain token without persisted state is a signed-out first run', async
   expect(runtime.session.getToken()).toBeNull();
   expect(await tokenStorage.getToken()).toBeNull();
 });
+
+test('a token that could not be read at start is read for the next request', async () => {
+  const runtime = await launchSignedInRuntime();
+  jest.spyOn(runtime.services.tokenStorage, 'getToken').mockRejectedValueOnce(new Error('Locked'));
+  const restarted = await restartRuntime(runtime);
+
+  await settlePromise(refreshEsims(restarted));
+
+  expect(apiMock.history.get.at(-1)?.headers?.Authorization).toBe('Bearer token-a');
+});
