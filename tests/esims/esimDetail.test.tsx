@@ -108,7 +108,7 @@ describe('refund', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('is not requested for another eSIM that a notification opens meanwhile', async () => {
+  test('cannot be confirmed once a notification has opened another eSIM', async () => {
     const push = createFakePush();
     const refundable = { refundableUntil: getRelativeTime(DAY_MS), refundAmountMinor: 450 };
     mockEsims(
@@ -120,10 +120,8 @@ describe('refund', () => {
 
     act(() => push.injectOpen({ id: 'message-1', kind: 'esim_ready', targetId: 'esim-2' }));
     await settleScreen();
-    // The sheet is still sliding out.
-    await pressControl('Refund €4.50');
 
-    expect(apiMock.history.post.map(({ url }) => url)).not.toContain('/orders/order-2/refund');
+    expect(screen.queryByRole('button', { name: 'Refund €4.50' })).toBeNull();
   });
 
   test('can be retried after a lost response', async () => {
