@@ -40,7 +40,8 @@ function printInstructions(): void {
   console.log(`
 Landfall is starting. Ctrl-C stops the server and Metro.
 
-  On a phone     Install Expo Go, join this computer's network and scan Metro's QR code.
+  On a phone     Install Expo Go for SDK 57, join this computer's network and scan Metro's QR code.
+                 On an iPhone, sign in to Expo Go and "npx expo login" with the same account.
   In a browser   Press w.
   Sign-in codes  Appear in this terminal and at http://localhost:${port}/dev
   Demo account   demo@example.com

@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import type { i18n } from 'i18next';
-import type { Persistor } from 'redux-persist';
 import { toast } from 'sonner-native';
 
 import { createAuthenticatedClient, createPublicClient, type ApiClientOptions } from './api/client';
@@ -11,14 +10,13 @@ import { connectOfflineCache, createQueryClient } from './queryClient';
 import { Session } from './session';
 import type { Services } from './types';
 import { createI18n } from '../locales';
-import { openStore, type AppStore } from '../store';
+import { openStore, type PersistedStore } from '../store';
 import { connectivityChanged } from '../store/connectivity';
+import { accountDeleted } from '../store/session';
 
 /** The objects that live as long as the app runs. */
-export interface Runtime {
+export interface Runtime extends PersistedStore {
   services: Services;
-  store: AppStore;
-  persistor: Persistor;
   queryClient: QueryClient;
   i18n: i18n;
   session: Session;
@@ -31,7 +29,7 @@ export interface Runtime {
 export async function startRuntime(services: Services): Promise<Runtime> {
   // iOS mounts the app for the background task too, possibly while storage is still locked.
   await waitForForeground();
-  const { store, persistor } = await openStore();
+  const { store, persistor, savePendingPayments } = await openStore();
   const queryClient = createQueryClient();
   const i18n = createI18n(store.getState().preferences.locale);
   const { tokenStorage } = services;
@@ -47,8 +45,10 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     loadToken: () => session.loadToken(),
     getAbortSignal: () => session.getAbortSignal(),
     onRejected: () => {
+      const { isDeletionUnconfirmed } = store.getState().session;
+      if (isDeletionUnconfirmed) store.dispatch(accountDeleted());
       void session.end();
-      toast.info(i18n.t('common.sessionExpired'));
+      toast.info(i18n.t(isDeletionUnconfirmed ? 'profile.deletion.done' : 'common.sessionExpired'));
     },
   });
 
@@ -65,5 +65,16 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     persistor.pause();
   }
 
-  return { services, store, persistor, queryClient, i18n, session, api, publicApi, stop };
+  return {
+    services,
+    store,
+    persistor,
+    savePendingPayments,
+    queryClient,
+    i18n,
+    session,
+    api,
+    publicApi,
+    stop,
+  };
 }

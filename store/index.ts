@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
 
@@ -10,6 +9,7 @@ import { pendingPaymentsSlice } from './pendingPayments';
 import { preferencesSlice } from './preferences';
 import { referralLinkSlice } from './referralLink';
 import { sessionSlice } from './session';
+import { openStorage } from './storage';
 import { tripSlice } from './trip';
 
 /** A change to the shape of persisted state needs a new version and a `migrate` function. */
@@ -44,26 +44,30 @@ function createRootReducer(storage: Storage) {
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppStore = Store<RootState>;
 
-/**
- * redux-persist takes a failed or slow read for empty state and then overwrites the row, so every
- * row is read before it starts.
- */
-async function preloadStorage(): Promise<Storage> {
-  const rows = new Map<string, string | null>();
-  const keys = await AsyncStorage.getAllKeys();
-  await Promise.all(keys.map(async (key) => rows.set(key, await AsyncStorage.getItem(key))));
-  return { ...AsyncStorage, getItem: async (key) => rows.get(key) };
+export interface PersistedStore {
+  store: AppStore;
+  persistor: Persistor;
+  /** Writes the client keys now. Unlike `persistor.flush`, it rejects if the write fails. */
+  savePendingPayments(): Promise<void>;
 }
 
 /** Resolves with the persisted state. If a row cannot be read, it rejects and writes nothing. */
-export async function openStore(): Promise<{ store: AppStore; persistor: Persistor }> {
+export async function openStore(): Promise<PersistedStore> {
+  const storage = await openStorage();
   const store = configureStore({
-    reducer: createRootReducer(await preloadStorage()),
+    reducer: createRootReducer(storage),
     // These checks reject redux-persist's actions and walk the whole cache on every dispatch.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
   });
-  return new Promise((resolve) => {
-    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
   });
+
+  async function savePendingPayments(): Promise<void> {
+    await persistor.flush();
+    await storage.confirmWrite('persist:pendingPayments');
+  }
+
+  return { store, persistor, savePendingPayments };
 }

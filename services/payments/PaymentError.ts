@@ -1,6 +1,6 @@
 /** Only `unconfirmed` leaves it open whether money was taken. */
 export type PaymentErrorCode =
-  'cancelled' | 'cardRefused' | 'tokenizationFailed' | 'declined' | 'unconfirmed';
+  'cancelled' | 'storageFailed' | 'cardRefused' | 'tokenizationFailed' | 'declined' | 'unconfirmed';
 
 /** A failure of a payment that the server did not explain with an error code. */
 export class PaymentError extends Error {

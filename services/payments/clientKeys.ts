@@ -24,7 +24,7 @@ export const UNUSED_KEY_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 /** Call only for a Pay tap: this is the one function that can charge the user. */
 export async function submitPayment(
-  { api, store, persistor, session }: Runtime,
+  { api, store, savePendingPayments, session }: Runtime,
   purchase: Purchase,
   requestToken: TokenProvider,
 ): Promise<Submission> {
@@ -48,7 +48,10 @@ export async function submitPayment(
 
   const clientKey = earlierKey ?? randomUUID();
   store.dispatch(paymentAttempted({ kind, planId, clientKey, userId, attemptedAt: Date.now() }));
-  const [paymentToken] = await Promise.all([requestToken(), persistor.flush()]);
+  await savePendingPayments().catch((cause) => {
+    throw new PaymentError('storageFailed', { cause });
+  });
+  const paymentToken = await requestToken();
   if (sessionSignal.aborted) throw new PaymentError('cancelled');
   return postPayment(api, purchase, clientKey, paymentToken);
 }

@@ -1,13 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { fakeCardTokenizer } from '../../dev/fakes/cardTokenizer';
 import type { CardDetails } from '../../services/types';
 import { changeAppState } from '../support/appState';
-import { payByCard, renderCheckout } from '../support/checkoutSteps';
+import { enterCard, payByCard, pressPay, renderCheckout } from '../support/checkoutSteps';
 import { mockPaymentApi } from '../support/paymentApi';
 import { advanceTime } from '../support/renderApp';
-import { pressControl } from '../support/userActions';
+import { getRequestBodies, pressControl } from '../support/userActions';
 
 const READY_TITLE = 'Your Japan eSIM is ready';
 const TOKENIZATION_DELAY_MS = 5_000;
@@ -70,6 +71,30 @@ test('an outcome that was seen on returning to the app is not shown again', asyn
   await restartApp('');
 
   expect(screen.queryByText(READY_TITLE)).toBeNull();
+});
+
+describe('with full storage', () => {
+  async function payWithFullStorage() {
+    await renderCheckout();
+    await enterCard();
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await pressPay();
+  }
+
+  test('Pay posts nothing and says why', async () => {
+    await payWithFullStorage();
+
+    expect(getRequestBodies('post', '/orders')).toEqual([]);
+    expect(screen.getByText(/storage may be full/)).toBeOnTheScreen();
+  });
+
+  test('Pay works once there is space', async () => {
+    await payWithFullStorage();
+
+    await pressPay();
+
+    expect(screen.getByText(READY_TITLE)).toBeOnTheScreen();
+  });
 });
 
 test('a decline is announced to screen readers', async () => {
