@@ -11,7 +11,7 @@ test('trip planner', async ({ app, page, t, captureScreen }) => {
   await captureScreen('trip-empty');
 
   await app.getButton(t('trips.planner.addCountry')).click();
-  await expect(app.getButton(/^Af/)).toBeVisible();
+  await expect(app.getButton(/^Afg/)).toBeVisible();
   await captureScreen('trip-country-picker');
 
   await app.launch('/trip', { state });
