@@ -1,12 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import type { DeletionPreview } from '../../types/models';
 import { isDeletionConfirmed } from '../../utils/accountDeletion';
-import { apiMock } from '../support/apiMock';
-import { buildEsim, buildPage } from '../support/factories';
+import { apiMock, connectApi, disconnectApi } from '../support/apiMock';
+import { mockEsims } from '../support/esimFactories';
+import { buildEsim } from '../support/factories';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { buildTrip } from '../support/shopFactories';
+import { readStorage } from '../support/storage';
 import { enterText, pressControl } from '../support/userActions';
 
 const PATH = 'settings/delete-account';
@@ -28,10 +30,6 @@ function mockPreview(overrides: Partial<DeletionPreview> = {}) {
 async function confirmDeletion() {
   await enterText(CONFIRMATION_LABEL, 'DELETE');
   await pressControl(SUBMIT_LABEL);
-}
-
-async function readStorage() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 beforeEach(() => {
@@ -86,22 +84,72 @@ test('a failed deletion keeps the user signed in', async () => {
   expect(await services.tokenStorage.getToken()).not.toBeNull();
 });
 
-test('the deletion removes the token, the eSIMs, the trip and the pending payments', async () => {
-  const payment = {
-    kind: 'order',
-    planId: 'JP-1GB-7D',
-    clientKey: 'key-1',
-    userId: 'user-1',
-    attemptedAt: Date.now(),
-  };
-  const state = { trip: buildTrip(), pendingPayments: { payments: [payment] } };
-  apiMock.onGet('/esims').reply(200, buildPage([buildEsim()]));
-  const { services } = await renderApp({ path: PATH, isSignedIn: true, state });
-  const userData = /user-1|traveller@example\.com|AB-12|key-1|durationDays/g;
-  expect(new Set((await readStorage()).match(userData)).size).toBe(5);
+describe('the data on the phone', () => {
+  const USER_DATA = /user-1|traveller@example\.com|AB-12|key-1|durationDays/g;
 
-  await confirmDeletion();
+  async function renderWithUserData() {
+    const payment = {
+      kind: 'order',
+      planId: 'JP-1GB-7D',
+      clientKey: 'key-1',
+      userId: 'user-1',
+      attemptedAt: Date.now(),
+    };
+    const state = { trip: buildTrip(), pendingPayments: { payments: [payment] } };
+    mockEsims(buildEsim());
+    const app = await renderApp({ path: PATH, isSignedIn: true, state });
+    expect(new Set((await readStorage()).match(USER_DATA)).size).toBe(5);
+    return app;
+  }
 
-  expect((await readStorage()).match(userData)).toBeNull();
-  expect(await services.tokenStorage.getToken()).toBeNull();
+  async function confirmWithoutResponse() {
+    const app = await renderWithUserData();
+    disconnectApi();
+    await confirmDeletion();
+    connectApi();
+    return app;
+  }
+
+  function revokeToken() {
+    apiMock.onGet('/account').reply(401, { code: 'unauthorized' });
+  }
+
+  test('is erased with the token', async () => {
+    const { services } = await renderWithUserData();
+
+    await confirmDeletion();
+
+    expect((await readStorage()).match(USER_DATA)).toBeNull();
+    expect(await services.tokenStorage.getToken()).toBeNull();
+  });
+
+  test('is erased when a 401 follows a deletion whose response was lost', async () => {
+    const { restartApp } = await confirmWithoutResponse();
+    revokeToken();
+
+    await restartApp('');
+
+    expect((await readStorage()).match(USER_DATA)).toBeNull();
+  });
+
+  test('is reported as deleted, not as signed out, after a lost response', async () => {
+    const { restartApp } = await confirmWithoutResponse();
+    // Toasts of earlier tests stay in the library's module state.
+    const showToast = jest.spyOn(toast, 'info');
+    revokeToken();
+
+    await restartApp('');
+
+    expect(showToast.mock.calls).toEqual([['Your account was deleted.']]);
+  });
+
+  test('keeps the trip at a later 401 if the deletion never arrived', async () => {
+    const { restartApp } = await confirmWithoutResponse();
+    await restartApp('');
+    revokeToken();
+
+    await restartApp('');
+
+    expect(await readStorage()).toContain('durationDays');
+  });
 });
