@@ -33,6 +33,9 @@ export function createBrowserServices(): Pick<Services, 'tokenStorage' | 'device
       async sharePdf(html, fileName) {
         devShares.push({ type: 'pdf', html, fileName });
       },
+      async deleteSharedFiles() {
+        globalThis.devShares = [];
+      },
     },
   };
 }

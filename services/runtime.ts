@@ -32,8 +32,8 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const { store, persistor, savePendingPayments } = await openStore();
   const queryClient = createQueryClient();
   const i18n = createI18n(store.getState().preferences.locale);
-  const { tokenStorage } = services;
-  const session = new Session({ store, persistor, queryClient, tokenStorage });
+  const { tokenStorage, sharing } = services;
+  const session = new Session({ store, persistor, queryClient, tokenStorage, sharing });
   await session.restore();
 
   const clientOptions: ApiClientOptions = {

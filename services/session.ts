@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Persistor } from 'redux-persist';
 
-import type { TokenStorage } from './types';
+import type { SharingGateway, TokenStorage } from './types';
 import type { AppStore } from '../store';
 import { PRIVATE_PARTITIONS } from '../store/offlineCache';
 import { signedIn, signedOut } from '../store/session';
@@ -11,6 +11,7 @@ interface SessionDependencies {
   persistor: Persistor;
   queryClient: QueryClient;
   tokenStorage: TokenStorage;
+  sharing: SharingGateway;
 }
 
 /** Keeps the token, the persisted user id and the private caches consistent. */
@@ -66,15 +67,19 @@ export class Session {
   }
 
   async end(): Promise<void> {
-    const { store, persistor, queryClient, tokenStorage } = this.dependencies;
+    const { store, persistor, queryClient, tokenStorage, sharing } = this.dependencies;
     this.token = null;
     this.abortController.abort();
     for (const partition of PRIVATE_PARTITIONS) {
       queryClient.removeQueries({ queryKey: [partition] });
     }
     store.dispatch(signedOut());
-    // A token that could not be deleted is unused without a user id; the next start tries again.
-    await Promise.all([tokenStorage.deleteToken().catch(() => undefined), persistor.flush()]);
+    // If a deletion fails, the next start tries again. The token is unused without a user id.
+    await Promise.allSettled([
+      tokenStorage.deleteToken(),
+      sharing.deleteSharedFiles(),
+      persistor.flush(),
+    ]);
   }
 
   private activate(token: string | null): void {

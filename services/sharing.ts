@@ -1,7 +1,7 @@
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
@@ -26,6 +26,10 @@ async function embedFonts(html: string): Promise<string> {
   return html.replace('</head>', `<style>${fontFaces.join('')}</style></head>`);
 }
 
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 export const systemSharing: SharingGateway = {
   async shareText(text) {
     await Share.share({ message: text });
@@ -33,8 +37,15 @@ export const systemSharing: SharingGateway = {
 
   async sharePdf(html, fileName) {
     const { uri } = await Print.printToFileAsync({ html: await embedFonts(html), ...PAGE_SIZE });
-    const file = new File(Paths.cache, fileName.replace(RESERVED_CHARACTERS, '-'));
+    const directory = getSharedDirectory();
+    directory.create({ idempotent: true });
+    const file = new File(directory, fileName.replace(RESERVED_CHARACTERS, '-'));
     await new File(uri).move(file, { overwrite: true });
     await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -83,6 +83,8 @@ export interface SharingGateway {
    * `<head>` may use the families `fonts.regular` and `fonts.semibold`.
    */
   sharePdf(html: string, fileName: string): Promise<void>;
+  /** Deletes the files that `sharePdf` wrote, which can hold activation codes. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 /** Everything that an entry point hands to `App`. */

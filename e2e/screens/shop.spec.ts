@@ -43,7 +43,6 @@ test('destination', async ({ app, page, t, captureScreen }) => {
   await app.restart('/destinations/CF');
   await expect(page.getByTestId('plan-CF-1GB-7D')).toBeVisible();
   await captureScreen('destination-long-name');
-
 });
 
 test('destination for a region', async ({ app, page, t, captureScreen }) => {

@@ -92,3 +92,12 @@ test('a token that could not be read at start is read for the next request', asy
 
   expect(apiMock.history.get.at(-1)?.headers?.Authorization).toBe('Bearer token-a');
 });
+
+test('signing out deletes shared files', async () => {
+  const runtime = await launchSignedInRuntime();
+  const deleteSharedFiles = jest.mocked(runtime.services.sharing.deleteSharedFiles).mockClear();
+
+  await settlePromise(runtime.session.end());
+
+  expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
+});

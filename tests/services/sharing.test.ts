@@ -6,6 +6,7 @@ import { fonts } from '../../constants/theme';
 import { systemSharing } from '../../services/sharing';
 
 const mockMove = jest.fn();
+const mockDelete = jest.fn();
 
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/random.pdf' })),
@@ -16,6 +17,10 @@ jest.mock('expo-asset', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
+  Directory: function (...segments: string[]) {
+    const uri = segments.join('/');
+    return { exists: true, create: jest.fn(), delete: () => mockDelete(uri), toString: () => uri };
+  },
   File: function (...segments: string[]) {
     return { uri: segments.join('/'), move: mockMove, base64: async () => 'Zm9udA==' };
   },
@@ -50,7 +55,7 @@ test.each([fonts.regular, fonts.semibold])('embeds %s in the head', async (famil
 test('shares the PDF under the given name', async () => {
   await systemSharing.sharePdf('', 'receipt.pdf');
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/receipt.pdf',
+    'file:///cache/shared/receipt.pdf',
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });
@@ -62,5 +67,10 @@ test('overwrites the file of an earlier share', async () => {
 
 test('replaces path characters in the name', async () => {
   await systemSharing.sharePdf('', '2027/15.pdf');
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/2027-15.pdf', expect.anything());
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/2027-15.pdf', expect.anything());
+});
+
+test('deletes the directory of shared files', async () => {
+  await systemSharing.deleteSharedFiles();
+  expect(mockDelete).toHaveBeenCalledWith('file:///cache/shared');
 });

@@ -31,6 +31,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     sharing: {
       shareText: jest.fn(async () => undefined),
       sharePdf: jest.fn(async () => undefined),
+      deleteSharedFiles: jest.fn(async () => undefined),
     },
     ...overrides,
   };
