@@ -8,7 +8,6 @@ const esmPackages = [
   'nativewind',
   'sonner-native',
   '@gorhom',
-  '@shopify/flash-list',
   '@google/react-native-make-payment',
   '@reduxjs',
   'react-redux',

@@ -1,12 +1,15 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
 import { DestinationRow } from './DestinationRow';
 import { GUTTER } from '../../constants/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { Destination } from '../../types/models';
 import { Text } from '../ui';
+
+/** The default, 21, would render every country. */
+const RENDERED_VIEWPORT_COUNT = 7;
 
 /** A destination, or the heading of the destinations below it. */
 export type DestinationListItem =
@@ -28,24 +31,19 @@ export function DestinationList({
   onSelect,
   onRefresh,
 }: DestinationListProps): ReactElement {
-  const listRef = useRef<FlashListRef<DestinationListItem>>(null);
+  const listRef = useRef<FlatList<DestinationListItem>>(null);
   const refreshProps = usePullToRefresh(onRefresh);
-  // A link or a notification can start the app with this screen hidden beneath another one.
-  const isFocused = useIsFocused();
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
 
   useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
-      data={hasBeenFocused ? items : []}
+      data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.destination.id)}
-      getItemType={(item) => typeof item}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <Text variant="subheading" role="heading" className="pb-1 pt-5">
@@ -57,7 +55,7 @@ export function DestinationList({
       }
       ListHeaderComponent={header}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 40 }}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={RENDERED_VIEWPORT_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...refreshProps}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import { Button } from './Button';
 import { Skeleton } from './Skeleton';
@@ -35,13 +35,11 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <FlatList
       {...refreshProps}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
-      // A new item belongs at the top, in view.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 40 }}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

@@ -12,7 +12,7 @@ import {
   REFUND,
 } from '../support/inboxFactories';
 import { renderApp } from '../support/renderApp';
-import { pressControl } from '../support/userActions';
+import { pressControl, scrollToListEnd } from '../support/userActions';
 
 function openInbox() {
   return renderApp({ path: 'inbox', isSignedIn: true });
@@ -97,6 +97,8 @@ test('loads the next page at the end of the list', async () => {
     .onGet('/notifications')
     .reply(({ params }) => [200, params.cursor === 'cursor-1' ? secondPage : firstPage]);
   await openInbox();
+
+  await scrollToListEnd();
 
   expect(await screen.findByText('Data is running low')).toBeVisible();
 });

@@ -4,8 +4,8 @@ import dayjs from 'dayjs';
 import { apiMock, disconnectApi } from '../support/apiMock';
 import { buildPage } from '../support/factories';
 import { buildOrder, buildReceipt } from '../support/paymentFactories';
-import { advanceTime, renderApp } from '../support/renderApp';
-import { pressControl } from '../support/userActions';
+import { renderApp } from '../support/renderApp';
+import { pressControl, scrollToListEnd } from '../support/userActions';
 
 const renderOrders = () => renderApp({ path: 'orders', isSignedIn: true });
 const renderReceipt = () => renderApp({ path: 'orders/order-1/receipt', isSignedIn: true });
@@ -32,7 +32,7 @@ test('the orders of every page are grouped by day', async () => {
     ]);
 
   await renderOrders();
-  await advanceTime(100);
+  await scrollToListEnd();
 
   const headings = screen.getAllByText(/^(Today|Yesterday)$/);
   expect(headings.map((heading) => heading.props.children)).toEqual(['Today', 'Yesterday']);

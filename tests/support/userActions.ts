@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { apiMock } from './apiMock';
 import { advanceTime } from './renderApp';
@@ -16,6 +17,12 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await settleScreen();
+}
+
+/** Jest computes no layout, so this sends the event that a scroll to the end would. */
+export async function scrollToListEnd() {
+  fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1)!, 'endReached');
   await settleScreen();
 }
 

@@ -4,7 +4,8 @@ import type { WalletTransaction } from '../../types/models';
 import { apiMock, disconnectApi } from '../support/apiMock';
 import { buildDestinationSummary, buildPlanTerms } from '../support/factories';
 import { buildTransaction, buildWallet } from '../support/paymentFactories';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { scrollToListEnd } from '../support/userActions';
 
 const ORDER_FIELDS = {
   orderId: 'order-1',
@@ -46,7 +47,7 @@ test('the next page loads at the end of the list', async () => {
     ]);
 
   await renderWallet();
-  await advanceTime(100);
+  await scrollToListEnd();
 
   expect(screen.getByText('+€7.00')).toBeOnTheScreen();
 });
